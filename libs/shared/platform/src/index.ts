@@ -1,0 +1,11 @@
+export type * from './app-lifecycle';
+export type * from './clock';
+export type * from './file-exporter';
+export type * from './location-source';
+export type * from './pager-view';
+export type * from './platform-services';
+export type * from './screen-wake-lock';
+export type * from './settings-storage';
+export type * from './sql-driver';
+export type * from './track-map-view';
+export type * from './unsubscribe';
