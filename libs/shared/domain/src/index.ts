@@ -15,6 +15,7 @@ export * from './session/session';
 export * from './settings/bounds';
 export * from './settings/picker-altitudes';
 export * from './settings/settings';
+export * from './steering';
 export * from './track/track-point';
 export * from './track/track-polyline';
 export * from './track/track-summary';
