@@ -1,0 +1,2 @@
+export { parseFlightCsv } from './parse-flight-csv';
+export { simulateFlight } from './simulate-flight';
