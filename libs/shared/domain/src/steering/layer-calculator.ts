@@ -1,9 +1,15 @@
 import { bisector } from 'd3-array';
-import { BIN_GROUP_HEIGHT_FT, type BinGroups } from '../bins/bin-groups';
+import {
+  BIN_GROUP_HEIGHT_FT,
+  type BinGroups,
+  getBinsInRange,
+} from '../bins/bin-groups';
 import type { AltitudeUnit } from '../units/units';
+import { getChangedGroups } from './changed-groups';
 import type { Layer } from './layer';
-import { getLayerAltitudeFt, getLayerStepFt } from './layer-grid';
-import { computeLayer, WIND_RADIUS_FT } from './layer-wind';
+import { getGridAltitudeFt, getGridFloorFt, getGridIndex } from './layer-grid';
+import { computeLayerReading, type LayerReading } from './layer-reading';
+import { estimateLayerWind, WIND_RADIUS_STEPS } from './layer-wind';
 
 /** Returns the layers of `groups`, ascending by altitude. */
 export type LayerCalculator = (
@@ -12,70 +18,146 @@ export type LayerCalculator = (
   latestSampleTime: number,
 ) => readonly Layer[];
 
-const layerBisector = bisector((layer: Layer) => layer.altitudeFt);
-
-/** The groups of either list that lie between their common prefix and suffix. */
-function getChangedGroups(previous: BinGroups, next: BinGroups): BinGroups {
-  const sharedLength = Math.min(previous.length, next.length);
-  let startIndex = 0;
-  while (
-    startIndex < sharedLength &&
-    previous[startIndex] === next[startIndex]
-  ) {
-    startIndex++;
-  }
-  let previousEnd = previous.length;
-  let nextEnd = next.length;
-  while (
-    previousEnd > startIndex &&
-    nextEnd > startIndex &&
-    previous[previousEnd - 1] === next[nextEnd - 1]
-  ) {
-    previousEnd--;
-    nextEnd--;
-  }
-  return previous
-    .slice(startIndex, previousEnd)
-    .concat(next.slice(startIndex, nextEnd));
+/** The arguments of the last call and the results derived from them. */
+interface LayerCache {
+  groups: BinGroups;
+  unit: AltitudeUnit;
+  latestSampleTime: number;
+  /** True if a bin may be stamped after `latestSampleTime`. */
+  hasFutureBins: boolean;
+  /** By grid index. */
+  readings: Map<number, LayerReading>;
+  layers: readonly Layer[];
 }
 
+const layerBisector = bisector((layer: Layer) => layer.altitudeFt);
+
+function createCache(unit: AltitudeUnit): LayerCache {
+  return {
+    groups: [],
+    unit,
+    latestSampleTime: -Infinity,
+    hasFutureBins: false,
+    readings: new Map(),
+    layers: [],
+  };
+}
+
+function areLayersEqual(a: Layer, b: Layer): boolean {
+  return (
+    a.altitudeFt === b.altitudeFt &&
+    a.capturedAt === b.capturedAt &&
+    a.headingDeg === b.headingDeg &&
+    a.speedMps === b.speedMps
+  );
+}
+
+function updateReadings(
+  cache: LayerCache,
+  firstIndex: number,
+  lastIndex: number,
+): void {
+  const { groups, unit, latestSampleTime, readings } = cache;
+  for (let gridIndex = firstIndex; gridIndex <= lastIndex; gridIndex++) {
+    const bins = getBinsInRange(
+      groups,
+      getGridFloorFt(gridIndex, unit),
+      getGridFloorFt(gridIndex + 1, unit) - 1,
+    );
+    const reading = computeLayerReading(bins, latestSampleTime);
+    if (reading) readings.set(gridIndex, reading);
+    else readings.delete(gridIndex);
+  }
+}
+
+/** Keeps the identity of each unchanged layer, and of the list if all are unchanged. */
+function updateLayers(
+  cache: LayerCache,
+  firstIndex: number,
+  lastIndex: number,
+): void {
+  const { unit, latestSampleTime, readings, layers } = cache;
+  const startIndex = layerBisector.left(
+    layers,
+    getGridAltitudeFt(firstIndex, unit),
+  );
+  const endIndex = layerBisector.right(
+    layers,
+    getGridAltitudeFt(lastIndex, unit),
+  );
+  const previousLayers = layers.slice(startIndex, endIndex);
+
+  const nextLayers: Layer[] = [];
+  for (let gridIndex = firstIndex; gridIndex <= lastIndex; gridIndex++) {
+    const reading = readings.get(gridIndex);
+    if (!reading) continue;
+    const altitudeFt = getGridAltitudeFt(gridIndex, unit);
+    const { headingDeg, speedMps } = estimateLayerWind(
+      readings,
+      gridIndex,
+      latestSampleTime,
+    );
+    const layer = {
+      altitudeFt,
+      headingDeg,
+      speedMps,
+      capturedAt: reading.capturedAt,
+    };
+    const previous =
+      previousLayers[layerBisector.left(previousLayers, altitudeFt)];
+    nextLayers.push(
+      previous && areLayersEqual(previous, layer) ? previous : layer,
+    );
+  }
+
+  const isUnchanged =
+    nextLayers.length === previousLayers.length &&
+    nextLayers.every((layer, index) => layer === previousLayers[index]);
+  if (isUnchanged) return;
+  cache.layers = layers
+    .slice(0, startIndex)
+    .concat(nextLayers, layers.slice(endIndex));
+}
+
+/**
+ * The result depends only on the arguments. A call recomputes only the layers
+ * near the groups that differ from those of the previous call.
+ */
 export function createLayerCalculator(): LayerCalculator {
-  let previousGroups: BinGroups = [];
-  let previousUnit: AltitudeUnit = 'ft';
-  let previousTime = -Infinity;
-  let layers: readonly Layer[] = [];
+  let cache = createCache('ft');
 
   return (groups, unit, latestSampleTime) => {
-    if (unit !== previousUnit || latestSampleTime < previousTime) {
-      previousGroups = [];
-      layers = [];
-    }
-    const baseAltitudes = getChangedGroups(previousGroups, groups).map(
-      (group) => group.baseFt,
-    );
-    previousGroups = groups;
-    previousUnit = unit;
-    previousTime = latestSampleTime;
-    if (baseAltitudes.length === 0) return layers;
+    if (unit !== cache.unit) cache = createCache(unit);
 
-    const lowerFt = getLayerAltitudeFt(
-      Math.min(...baseAltitudes) - WIND_RADIUS_FT,
+    // Weights use relative ages, which are constant unless the clock was set back.
+    const haveAgesChanged =
+      latestSampleTime < cache.latestSampleTime ||
+      (latestSampleTime > cache.latestSampleTime && cache.hasFutureBins);
+    const changedGroups = haveAgesChanged
+      ? cache.groups.concat(groups)
+      : getChangedGroups(cache.groups, groups);
+
+    cache.groups = groups;
+    cache.latestSampleTime = latestSampleTime;
+    cache.hasFutureBins =
+      (cache.hasFutureBins && !haveAgesChanged) ||
+      changedGroups.some(({ bins }) =>
+        bins.some((bin) => bin.capturedAt > latestSampleTime),
+      );
+    if (changedGroups.length === 0) return cache.layers;
+
+    const baseAltitudesFt = changedGroups.map((group) => group.baseFt);
+    const firstIndex = getGridIndex(Math.min(...baseAltitudesFt), unit);
+    const lastIndex = getGridIndex(
+      Math.max(...baseAltitudesFt) + BIN_GROUP_HEIGHT_FT - 1,
       unit,
     );
-    const upperFt =
-      Math.max(...baseAltitudes) + BIN_GROUP_HEIGHT_FT + WIND_RADIUS_FT;
-    const nextLayers = layers.slice(0, layerBisector.left(layers, lowerFt));
-    for (
-      let altitudeFt = lowerFt;
-      altitudeFt < upperFt;
-      altitudeFt = getLayerAltitudeFt(altitudeFt + getLayerStepFt(unit), unit)
-    ) {
-      const layer = computeLayer(groups, altitudeFt, unit, latestSampleTime);
-      if (layer) nextLayers.push(layer);
-    }
-    layers = nextLayers.concat(
-      layers.slice(layerBisector.left(layers, upperFt)),
+    updateReadings(cache, firstIndex, lastIndex);
+    updateLayers(
+      cache,
+      firstIndex - WIND_RADIUS_STEPS,
+      lastIndex + WIND_RADIUS_STEPS,
     );
-    return layers;
+    return cache.layers;
   };
 }

@@ -1,57 +1,87 @@
-import { least } from 'd3-array';
 import { getAgeMs } from '../bins/age';
-import { type BinGroups, getBinsInRange } from '../bins/bin-groups';
-import { convertToVector, convertToVelocity } from '../geometry/velocity';
-import type { AltitudeUnit } from '../units/units';
-import type { Layer } from './layer';
-import { getLayerAltitudeFt } from './layer-grid';
+import { convertToVelocity, type Velocity } from '../geometry/velocity';
+import { getRecencyWeight, type LayerReading } from './layer-reading';
 
-/** A bin affects only the layers within this distance. */
-export const WIND_RADIUS_FT = 150;
-const ALTITUDE_SIGMA_FT = 100;
-const AGE_TIME_CONSTANT_MS = 300_000;
+/** A reading affects the layers up to this many steps away. */
+export const WIND_RADIUS_STEPS = 2;
+const ALTITUDE_SIGMA_STEPS = 1.5;
+/**
+ * Ridge penalty on the slope, in steps². At WIND_RADIUS_STEPS² / 4 or more no
+ * reading gets a negative weight, so the fit never extrapolates beyond them.
+ */
+const SLOPE_PENALTY = 1;
 
-/** The layer at the grid altitude `altitudeFt`, or `null` if it was not flown. */
-export function computeLayer(
-  groups: BinGroups,
-  altitudeFt: number,
-  unit: AltitudeUnit,
+interface Neighbour {
+  reading: LayerReading;
+  offsetSteps: number;
+  ageMs: number;
+}
+
+function getNeighbours(
+  readings: ReadonlyMap<number, LayerReading>,
+  gridIndex: number,
   latestSampleTime: number,
-): Layer | null {
-  const bins = getBinsInRange(
-    groups,
-    altitudeFt - WIND_RADIUS_FT,
-    altitudeFt + WIND_RADIUS_FT,
-  );
-  const newestBin = least(
-    bins.filter(
-      (bin) => getLayerAltitudeFt(bin.altitudeFt, unit) === altitudeFt,
-    ),
-    (bin) => getAgeMs(bin.capturedAt, latestSampleTime),
-  );
-  if (!newestBin) return null;
+): Neighbour[] {
+  const neighbours: Neighbour[] = [];
+  for (
+    let offsetSteps = -WIND_RADIUS_STEPS;
+    offsetSteps <= WIND_RADIUS_STEPS;
+    offsetSteps++
+  ) {
+    const reading = readings.get(gridIndex + offsetSteps);
+    if (!reading) continue;
+    const ageMs = getAgeMs(reading.capturedAt, latestSampleTime);
+    neighbours.push({ reading, offsetSteps, ageMs });
+  }
+  return neighbours;
+}
 
-  const ages = bins.map((bin) => getAgeMs(bin.capturedAt, latestSampleTime));
-  const minAgeMs = Math.min(...ages);
-  let east = 0;
-  let north = 0;
-  let totalWeight = 0;
-  bins.forEach((bin, index) => {
-    const weight = Math.exp(
-      (minAgeMs - ages[index]!) / AGE_TIME_CONSTANT_MS -
-        ((bin.altitudeFt - altitudeFt) / ALTITUDE_SIGMA_FT) ** 2 / 2,
+/**
+ * Fits wind against altitude with a weighted straight line through the nearby
+ * readings, and evaluates it at `gridIndex`, which must have a reading.
+ * Unlike a mean, a line is not pulled toward the side with the newer readings.
+ */
+export function estimateLayerWind(
+  readings: ReadonlyMap<number, LayerReading>,
+  gridIndex: number,
+  latestSampleTime: number,
+): Velocity {
+  const neighbours = getNeighbours(readings, gridIndex, latestSampleTime);
+  const minAgeMs = Math.min(...neighbours.map(({ ageMs }) => ageMs));
+  const weights = neighbours.map(
+    ({ offsetSteps, ageMs }) =>
+      getRecencyWeight(ageMs - minAgeMs) *
+      Math.exp(-0.5 * (offsetSteps / ALTITUDE_SIGMA_STEPS) ** 2),
+  );
+
+  function getWeightedMean(getValue: (neighbour: Neighbour) => number): number {
+    let total = 0;
+    let totalWeight = 0;
+    for (let index = 0; index < neighbours.length; index++) {
+      total += weights[index]! * getValue(neighbours[index]!);
+      totalWeight += weights[index]!;
+    }
+    return total / totalWeight;
+  }
+
+  const meanOffset = getWeightedMean(({ offsetSteps }) => offsetSteps);
+  const offsetVariance = getWeightedMean(
+    ({ offsetSteps }) => (offsetSteps - meanOffset) ** 2,
+  );
+
+  function fitComponent(component: 'east' | 'north'): number {
+    const covariance = getWeightedMean(
+      ({ reading, offsetSteps }) =>
+        reading[component] * (offsetSteps - meanOffset),
     );
-    const vector = convertToVector(bin);
-    east += weight * vector.east;
-    north += weight * vector.north;
-    totalWeight += weight;
+    const slope = covariance / (offsetVariance + SLOPE_PENALTY);
+    return (
+      getWeightedMean(({ reading }) => reading[component]) - slope * meanOffset
+    );
+  }
+
+  return convertToVelocity({
+    east: fitComponent('east'),
+    north: fitComponent('north'),
   });
-  return {
-    altitudeFt,
-    capturedAt: newestBin.capturedAt,
-    ...convertToVelocity({
-      east: east / totalWeight,
-      north: north / totalWeight,
-    }),
-  };
 }
