@@ -23,7 +23,7 @@ function validateHeader(header: string[]): string[] {
   const missingColumns = COLUMNS.filter((column) => !names.includes(column));
   if (missingColumns.length > 0) {
     throw new Error(
-      `Header line "${header.join(',')}" is missing the comma-separated columns ${missingColumns.join(', ')}`,
+      `Header line "${header.join(',')}" is missing the columns ${missingColumns.join(', ')}`,
     );
   }
   return names;
@@ -61,6 +61,7 @@ export function parseFlightCsv(text: string): Fix[] {
   const fixes = parse<Fix, Row>(text, {
     bom: true,
     columns: validateHeader,
+    delimiter: [',', ';', '\t'],
     on_record: (row, { lines }) => parseRow(row, lines),
     record_delimiter: ['\r\n', '\n', '\r'],
     skip_empty_lines: true,
