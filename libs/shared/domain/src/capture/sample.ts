@@ -35,3 +35,8 @@ export function isCalmSample({ isSpike, velocity }: Sample): boolean {
     !isSpike && velocity !== null && velocity.speedMps < MIN_MOVING_SPEED_MPS
   );
 }
+
+/** The balloon's own velocity, or `null` while it is calm, unknown or implausible. */
+export function getCurrentVelocity(sample: Sample | null): Velocity | null {
+  return sample && isAcceptedSample(sample) ? sample.velocity : null;
+}
