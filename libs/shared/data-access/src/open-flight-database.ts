@@ -1,0 +1,72 @@
+import type { SqlDriver } from '@windlayer/platform';
+import { FlightRepository, type StoredFlight } from './flight-repository';
+import { migrateSchema, readSchemaVersion, SCHEMA_VERSION } from './schema';
+
+export const DATABASE_FILE_NAME = 'flight.db';
+
+/** SQLite's messages for a full, busy or inaccessible device. The file itself is intact. */
+const TRANSIENT_ERROR_PATTERN =
+  /disk is full|disk I\/O error|is locked|unable to open|out of memory/i;
+
+export type DatabaseProblem = 'databaseUnreadable' | 'databaseNewer';
+
+export interface FlightDatabase {
+  repository: FlightRepository;
+  flight: StoredFlight;
+  problem: DatabaseProblem | null;
+}
+
+/** Returns `null`, without writing to the file, if a newer app version created it. */
+function loadDatabase(
+  driver: SqlDriver,
+  fileName: string,
+): FlightDatabase | null {
+  const connection = driver.openDatabase(fileName);
+  try {
+    if (readSchemaVersion(connection) <= SCHEMA_VERSION) {
+      migrateSchema(connection);
+      const repository = new FlightRepository(connection);
+      return { repository, flight: repository.loadFlight(), problem: null };
+    }
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
+  connection.close();
+  return null;
+}
+
+/** An unreadable file is renamed and replaced by an empty database. */
+async function loadOrReplaceDatabase(
+  driver: SqlDriver,
+  fileName: string,
+  now: number,
+): Promise<FlightDatabase | null> {
+  try {
+    return loadDatabase(driver, fileName);
+  } catch (error) {
+    if (TRANSIENT_ERROR_PATTERN.test(String(error))) throw error;
+    await driver.renameDatabase(fileName, `unreadable-${now}-${fileName}`);
+    return {
+      ...loadDatabase(driver, fileName)!,
+      problem: 'databaseUnreadable',
+    };
+  }
+}
+
+/** Never deletes a database. Rejects on a transient error, so that the launch can be retried. */
+export async function openFlightDatabase(
+  driver: SqlDriver,
+  now: number,
+): Promise<FlightDatabase> {
+  const database = await loadOrReplaceDatabase(driver, DATABASE_FILE_NAME, now);
+  if (database) return database;
+
+  // Only this schema version ever writes to this file name.
+  const substitute = await loadOrReplaceDatabase(
+    driver,
+    `flight-v${SCHEMA_VERSION}.db`,
+    now,
+  );
+  return { ...substitute!, problem: substitute!.problem ?? 'databaseNewer' };
+}
