@@ -1,0 +1,10 @@
+import { createIosAppLifecycle } from './ios/app-lifecycle';
+import { createIosLocationSource } from './ios/location-source';
+import type { OsServices } from './os-services';
+
+export function createOsServices(): OsServices {
+  return {
+    appLifecycle: createIosAppLifecycle(),
+    locationSource: createIosLocationSource(),
+  };
+}
