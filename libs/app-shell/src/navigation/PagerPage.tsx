@@ -1,0 +1,31 @@
+import { VisibilityGate } from '@windlayer/state';
+import { Screen } from '@windlayer/ui';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { UnitsProvider } from '../providers/UnitsProvider';
+
+interface PagerPageProps {
+  /** At least partly on screen. */
+  isVisible: boolean;
+  /** The page that the pager rests on. Screen readers see only this one. */
+  isCurrent: boolean;
+  children: ReactNode;
+}
+
+/** Mounts its content on the first visit, and keeps it idle while it is hidden. */
+export function PagerPage({
+  isVisible,
+  isCurrent,
+  children,
+}: PagerPageProps): ReactElement {
+  const [wasVisited, setWasVisited] = useState(isVisible);
+  if (isVisible && !wasVisited) setWasVisited(true);
+  return (
+    <Screen aria-hidden={!isCurrent}>
+      {wasVisited && (
+        <VisibilityGate isVisible={isVisible}>
+          <UnitsProvider>{children}</UnitsProvider>
+        </VisibilityGate>
+      )}
+    </Screen>
+  );
+}
