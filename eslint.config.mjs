@@ -57,7 +57,10 @@ export default typescript.config(
   reactHooks.configs.flat.recommended,
   {
     plugins: { '@nx': nx, import: importPlugin },
-    settings: importPlugin.flatConfigs.typescript.settings,
+    settings: {
+      ...importPlugin.flatConfigs.typescript.settings,
+      'import/ignore': ['node_modules'],
+    },
     rules: {
       eqeqeq: 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],

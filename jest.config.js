@@ -46,6 +46,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/jest-setup.ts'],
       testMatch: [
         '<rootDir>/apps/*/src/**/*.spec.{ts,tsx}',
         '<rootDir>/libs/{app-shell,feature,shared/theme,shared/ui}/**/*.spec.{ts,tsx}',

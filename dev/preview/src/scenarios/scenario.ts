@@ -1,0 +1,34 @@
+import type { Settings } from '@windlayer/domain';
+import type { Runtime } from '@windlayer/state';
+import type { FlightPlayer } from '../flight-player';
+import type { PreviewServices } from '../preview-services';
+
+export interface ScenarioContext {
+  services: PreviewServices;
+  runtime: Runtime;
+  player: FlightPlayer;
+}
+
+/** A named state, reached through the app's own code. */
+export interface Scenario {
+  settings?: Partial<Settings>;
+  beforeLaunch?(services: PreviewServices): void | Promise<void>;
+  afterLaunch?(context: ScenarioContext): void | Promise<void>;
+  /** Accessible names of the controls to click, in order. */
+  clicks?: string[];
+}
+
+/** Starts a capture and plays the first `minutes` of the flight. */
+export function playFlight(
+  { runtime, player }: ScenarioContext,
+  minutes: number,
+): void {
+  runtime.capture.startCapture();
+  player.advanceBy(minutes * 60_000);
+}
+
+/** Minute 50 of the flight, with custom bounds. */
+export const IN_FLIGHT: Scenario = {
+  settings: { lowerFt: 1500, upperFt: 3600, centreFt: 3000 },
+  afterLaunch: (context) => playFlight(context, 50),
+};
