@@ -32,9 +32,13 @@ function isAccurate(accuracyM: number | null, limitM: number): boolean {
   return accuracyM === null || isInRange(accuracyM, 0, limitM);
 }
 
+export function isValidTime(time: number): boolean {
+  return isInRange(time, 0, MAX_TIME);
+}
+
 export function isValidFix(fix: Fix): fix is ValidFix {
   return (
-    isInRange(fix.time, 0, MAX_TIME) &&
+    isValidTime(fix.time) &&
     isInRange(fix.lat, -90, 90) &&
     isInRange(fix.lon, -180, 180) &&
     isInRange(fix.altitudeM, MIN_ALTITUDE_M, MAX_ALTITUDE_M) &&
