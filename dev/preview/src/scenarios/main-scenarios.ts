@@ -1,5 +1,119 @@
-import { IN_FLIGHT, type Scenario } from './scenario';
+import { getDestination } from '@windlayer/domain';
+import type { LocationStatus } from '@windlayer/platform';
+import { FixScript, type Leg, playFix } from '@windlayer/stand-ins';
+import {
+  IN_FLIGHT,
+  playFlight,
+  type Scenario,
+  type ScenarioContext,
+} from './scenario';
+
+function playLegs({ services, runtime }: ScenarioContext, legs: Leg[]): void {
+  const script = new FixScript(() => services.clock.now());
+  runtime.capture.startCapture();
+  for (const leg of legs) playFix(services, script.createFix(leg));
+}
+
+function createAccessScenario(status: LocationStatus): Scenario {
+  return {
+    beforeLaunch: ({ locationSource }) => locationSource.setAccess({ status }),
+  };
+}
+
+/** Minute 50 of the flight, followed by `action`. */
+function extendFlight(
+  action: (context: ScenarioContext) => void | Promise<void>,
+  clicks: string[] = [],
+): Scenario {
+  return {
+    ...IN_FLIGHT,
+    afterLaunch: (context) => {
+      playFlight(context, 50);
+      return action(context);
+    },
+    clicks,
+  };
+}
 
 export const MAIN_SCENARIOS: Record<string, Scenario> = {
-  main: { ...IN_FLIGHT, clicks: [] },
+  main: extendFlight(
+    ({ runtime }) => runtime.access.setBackgroundMode(true),
+    ['Speed+'],
+  ),
+  'main-idle': {},
+  'main-waiting': { settings: { bandSize: 1 }, clicks: ['START', 'Heading+'] },
+  'main-permission-refused': createAccessScenario('blocked'),
+  'main-location-approximate': createAccessScenario('approximate'),
+  'main-location-off': createAccessScenario('servicesOff'),
+  'main-band-1': { ...IN_FLIGHT, settings: { bandSize: 1, centreFt: 2500 } },
+  'main-old-data': {
+    ...IN_FLIGHT,
+    settings: { centreFt: 1400 },
+    clicks: ['Heading−'],
+  },
+  'main-variable': {
+    afterLaunch: (context) =>
+      playLegs(context, [
+        { altitudeFt: 980, headingDeg: 80, speedMps: 2 },
+        { altitudeFt: 1020, headingDeg: 262, speedMps: 2 },
+        { altitudeFt: 1030, headingDeg: 0, speedMps: 0.1 },
+      ]),
+  },
+  'main-longest-values': {
+    settings: { lowerFt: 19_900, centreFt: 19_950 },
+    afterLaunch: (context) => {
+      playLegs(context, [
+        { altitudeFt: 20_000, headingDeg: 20, speedMps: 30, durationS: 37_000 },
+        { altitudeFt: 19_900, headingDeg: 288, speedMps: 30, durationS: 40 },
+        { altitudeFt: 19_980, headingDeg: 300, speedMps: 30, durationS: 4 },
+      ]);
+    },
+    clicks: ['Heading+'],
+  },
+  'main-target': extendFlight(({ runtime }) => {
+    runtime.capture.setTarget(
+      getDestination(runtime.store.getState().live.sample!, 350, 3000),
+    );
+  }),
+  'main-no-gps': extendFlight(({ services }) =>
+    services.clock.advanceBy(20_000),
+  ),
+  'main-weak-gps': extendFlight(({ services }) => {
+    const script = new FixScript(() => services.clock.now());
+    const leg = { altitudeFt: 2500, headingDeg: 0, speedMps: 3 };
+    playFix(services, { ...script.createFix(leg), horizontalAccuracyM: 120 });
+    playFix(services, { ...script.createFix(leg), horizontalAccuracyM: 120 });
+  }),
+  'main-suspended': extendFlight(async ({ runtime, services }) => {
+    await runtime.access.setBackgroundMode(true);
+    services.appLifecycle.setState('background');
+    services.clock.advanceBy(31 * 60_000);
+    services.appLifecycle.setState('active');
+  }),
+  'main-landed': {
+    ...IN_FLIGHT,
+    afterLaunch: (context) => playFlight(context, 71),
+  },
+  'dialog-stop': { ...IN_FLIGHT, clicks: ['RUNNING'] },
+  'dialog-start': extendFlight(
+    ({ runtime }) => runtime.capture.stopCapture(),
+    ['START'],
+  ),
+  'dialog-database-unreadable': {
+    beforeLaunch: ({ sqlDriver }) =>
+      sqlDriver.importFile('flight.db', new Uint8Array(4096).fill(7)),
+  },
+  'toast-background-refused': {
+    beforeLaunch: ({ locationSource }) => {
+      locationSource.grantsBackgroundPermission = false;
+    },
+    clicks: ['BG-OFF'],
+  },
+  'toast-disk-full': extendFlight(({ services, player }) => {
+    services.sqlDriver.setDiskFull(true);
+    player.advanceBy(10_000);
+  }),
+  'launch-failed': {
+    beforeLaunch: ({ sqlDriver }) => sqlDriver.setDiskFull(true),
+  },
 };

@@ -1,28 +1,38 @@
-import {
-  AppButton,
-  Panel,
-  Screen,
-  Sheet,
-  GridAltitudeWheel,
-} from '@windlayer/ui';
+import { Panel, Screen, Sheet } from '@windlayer/ui';
 import type { ReactElement } from 'react';
-export function MainPage(p: {
-  onOpenGraph(): void;
-  onOpenMap(): void;
-  onOpenSettings(): void;
-}): ReactElement {
+import { View } from 'react-native';
+import { BottomRow, type BottomRowProps } from './BottomRow/BottomRow';
+import { Footer } from './BottomRow/Footer';
+import { Dial } from './Dial/Dial';
+import { useStyles } from './MainPage.styles';
+import { BandRow } from './Pickers/BandRow';
+import { WheelRow } from './Pickers/WheelRow';
+import { InfoField } from './Queries/InfoField';
+import { QueryButtons } from './Queries/QueryButtons';
+import { Readout } from './Readout/Readout';
+import { StatusSlot } from './StatusSlot/StatusSlot';
+import { TopRow } from './TopRow/TopRow';
+
+/** Each part reads the store by itself, so that a fix renders only what it changes. */
+export function MainPage(navigationProps: BottomRowProps): ReactElement {
+  const styles = useStyles();
   return (
     <Screen>
-      <Panel />
+      <Panel>
+        <TopRow />
+        <View style={styles.instruments}>
+          <Dial />
+          <Readout />
+        </View>
+        <StatusSlot />
+      </Panel>
       <Sheet>
-        <GridAltitudeWheel
-          label="Altitude"
-          selectedFt={1000}
-          onSelect={() => false}
-        />
-        <AppButton label="Graph" icon="map" onPress={p.onOpenGraph} />
-        <AppButton label="Map" onPress={p.onOpenMap} />
-        <AppButton label="Settings" onPress={p.onOpenSettings} />
+        <WheelRow />
+        <BandRow />
+        <QueryButtons />
+        <InfoField />
+        <BottomRow {...navigationProps} />
+        <Footer />
       </Sheet>
     </Screen>
   );

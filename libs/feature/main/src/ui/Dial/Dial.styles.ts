@@ -1,0 +1,5 @@
+import { createStyles } from '@windlayer/theme';
+
+export const useStyles = createStyles(({ density, hasLargeText }) => ({
+  cell: { width: density === 'compact' || hasLargeText ? '39%' : '46%' },
+}));

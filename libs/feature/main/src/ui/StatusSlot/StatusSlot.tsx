@@ -1,0 +1,62 @@
+import type { LocationStatus } from '@windlayer/platform';
+import {
+  selectLocationStatus,
+  selectSession,
+  useAppSelector,
+  useAppStore,
+  useRuntime,
+} from '@windlayer/state';
+import type { ReactElement } from 'react';
+import { Banner } from './Banner';
+import { NowStrip } from './NowStrip';
+
+const LOCATION_NEEDED = 'Location needed to capture wind';
+
+const ACCESS_MESSAGES: Record<Exclude<LocationStatus, 'granted'>, string> = {
+  denied: LOCATION_NEEDED,
+  blocked: LOCATION_NEEDED,
+  approximate: 'Location is approximate. Turn on precise location.',
+  servicesOff: 'Location is switched off. Turn it on to capture wind.',
+};
+
+function AccessBanner({ message }: { message: string }): ReactElement {
+  const { access } = useRuntime();
+  const store = useAppStore();
+
+  // iOS lists an app's location setting only after its first request.
+  async function remedyAccess(): Promise<void> {
+    if (selectLocationStatus(store.getState()) === 'denied')
+      await access.requestForegroundPermission();
+    if (selectLocationStatus(store.getState()) !== 'granted')
+      await access.openSystemSettings();
+  }
+
+  return (
+    <Banner
+      icon="map-marker-off"
+      message={message}
+      actionLabel="Settings"
+      onAction={remedyAccess}
+    />
+  );
+}
+
+/** Banners take the Now strip's place, which has nothing to show at those times. */
+export function StatusSlot(): ReactElement {
+  const { capture } = useRuntime();
+  const status = useAppSelector(selectLocationStatus);
+  const isSuspended = useAppSelector(
+    (state) => selectSession(state).state === 'suspended',
+  );
+  if (status !== 'granted')
+    return <AccessBanner message={ACCESS_MESSAGES[status]} />;
+  if (!isSuspended) return <NowStrip />;
+  return (
+    <Banner
+      icon="pause-circle"
+      message="Capture is suspended"
+      actionLabel="Resume capture"
+      onAction={() => capture.resumeCapture()}
+    />
+  );
+}
