@@ -10,6 +10,7 @@ import { AppButton, AppDialog, MessageBar } from '@windlayer/ui';
 import { type ReactElement, useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { LandingPrompt } from './LandingPrompt';
 import { getNoticeContent, type NoticeContent } from './notice-content';
 
 const TOAST_DURATION_MS = 7000;
@@ -43,7 +44,10 @@ const TOAST_CONFIG: ToastConfig = {
 export function NoticePresenter(): ReactElement {
   const dispatch = useAppDispatch();
   const isVisible = useIsVisible();
-  const bottomOffset = useSafeAreaInsets().bottom + useAppTheme().metrics.gap;
+  const bottomOffset = Math.max(
+    useSafeAreaInsets().bottom,
+    useAppTheme().metrics.gap,
+  );
   const toastNotice = useAppSelector(({ notices }) =>
     notices.find((notice) => !getNoticeContent(notice).isDialog),
   );
@@ -82,6 +86,7 @@ export function NoticePresenter(): ReactElement {
           <AppButton label="OK" fill="selected" onPress={dismissDialog} />
         </AppDialog>
       )}
+      <LandingPrompt bottomOffset={bottomOffset} />
       <Toast
         config={TOAST_CONFIG}
         position="bottom"

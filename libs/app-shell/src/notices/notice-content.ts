@@ -23,13 +23,13 @@ const FIXED_CONTENT: Record<
   backgroundRefused: {
     icon: 'map-marker-off-outline',
     title: 'Background capture stays off',
-    message: 'It needs location access set to “Always”.',
+    message: 'It needs “Always” location access.',
     linksToSettings: true,
   },
   backgroundRevoked: {
     icon: 'map-marker-off-outline',
     title: 'Background capture turned off',
-    message: 'Location access is no longer set to “Always”.',
+    message: 'Location access is no longer “Always”.',
     linksToSettings: true,
   },
   databaseNewer: {

@@ -6,7 +6,7 @@ import { SurfaceContext } from '../../context/surface-context';
 import { useStyles } from './MessageBar.styles';
 
 interface MessageBarProps {
-  icon: IconName;
+  icon?: IconName;
   title: string;
   message: string;
   /** Buttons after the text. */
@@ -25,7 +25,7 @@ export function MessageBar({
     <SurfaceContext value="light">
       <View style={styles.column}>
         <View style={styles.bar}>
-          <Icon name={icon} />
+          {icon && <Icon name={icon} />}
           <View
             accessible
             role="alert"
