@@ -17,7 +17,7 @@ export const SPEED_UNIT_LABELS: Record<SpeedUnit, string> = {
   kn: 'kn',
 };
 
-const METRES_PER_NAUTICAL_MILE = 1852;
+export const METRES_PER_NAUTICAL_MILE = 1852;
 const COMPASS_POINTS =
   'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 
