@@ -39,6 +39,10 @@ export const DAY_PALETTE = {
   accent: '#1D6FE0',
   /** Marks for readings over 15 minutes old. */
   stale: '#86A6C0',
+  /** Figures of such readings on a card: muted, and still 7:1. */
+  staleText: '#314E66',
+  /** A row outside the bounds in the layer table. */
+  excludedRow: '#E1EDF6',
 };
 
 export type Palette = typeof DAY_PALETTE;
@@ -60,4 +64,6 @@ export const NIGHT_PALETTE: Palette = {
   balloonRow: '#4A2F08',
   accent: '#4D9BFF',
   stale: '#4F6F8B',
+  staleText: '#93B1C9',
+  excludedRow: '#071522',
 };
