@@ -1,4 +1,4 @@
-import type { SqlDriver } from '@windlayer/platform';
+import type { SqlConnection, SqlDriver } from '@windlayer/platform';
 import { FlightRepository, type StoredFlight } from './flight-repository';
 import { migrateSchema, readSchemaVersion, SCHEMA_VERSION } from './schema';
 
@@ -6,7 +6,7 @@ export const DATABASE_FILE_NAME = 'flight.db';
 
 /** SQLite's messages for a full, busy or inaccessible device. The file itself is intact. */
 const TRANSIENT_ERROR_PATTERN =
-  /disk is full|disk I\/O error|is locked|unable to open|out of memory/i;
+  /disk is full|disk I\/O error|is locked|locking protocol|unable to open|readonly database|permission denied|out of memory/i;
 
 export type DatabaseProblem = 'databaseUnreadable' | 'databaseNewer';
 
@@ -16,6 +16,16 @@ export interface FlightDatabase {
   problem: DatabaseProblem | null;
 }
 
+/** A launch reads no track point, but a damaged page among them would fail every Start. */
+function verifyIntegrity(connection: SqlConnection): void {
+  const [row] = connection.execute<{ quick_check: string }>({
+    sql: 'PRAGMA quick_check(1)',
+  });
+  if (row!.quick_check !== 'ok') {
+    throw new Error(`PRAGMA quick_check failed: ${row!.quick_check}`);
+  }
+}
+
 /** Returns `null`, without writing to the file, if a newer app version created it. */
 function loadDatabase(
   driver: SqlDriver,
@@ -23,17 +33,16 @@ function loadDatabase(
 ): FlightDatabase | null {
   const connection = driver.openDatabase(fileName);
   try {
-    if (readSchemaVersion(connection) <= SCHEMA_VERSION) {
-      migrateSchema(connection);
-      const repository = new FlightRepository(connection);
-      return { repository, flight: repository.loadFlight(), problem: null };
-    }
+    // The connection stays open: closing it would merge the write-ahead log into the file.
+    if (readSchemaVersion(connection) > SCHEMA_VERSION) return null;
+    verifyIntegrity(connection);
+    migrateSchema(connection);
+    const repository = new FlightRepository(connection);
+    return { repository, flight: repository.loadFlight(), problem: null };
   } catch (error) {
     connection.close();
     throw error;
   }
-  connection.close();
-  return null;
 }
 
 /** An unreadable file is renamed and replaced by an empty database. */
