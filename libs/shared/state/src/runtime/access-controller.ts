@@ -7,6 +7,11 @@ import { runSystemPrompt } from './system-prompt';
 
 /** Owns the location permissions and the BG switch. No method rejects. */
 export class AccessController {
+  /** Checks are numbered, so that a late answer never replaces a newer one. */
+  private checkCount = 0;
+  private appliedCheckNumber = 0;
+  private hasCheckOutage = false;
+
   constructor(
     private readonly store: AppStore,
     private readonly services: Pick<
@@ -15,10 +20,18 @@ export class AccessController {
     >,
   ) {}
 
-  refreshAccess(): Promise<void> {
-    return this.reportFailure(async () =>
-      this.applyAccess(await this.services.locationSource.getAccess()),
-    );
+  /** A timer repeats this call, so consecutive failures raise one notice. */
+  async refreshAccess(): Promise<void> {
+    const checkNumber = ++this.checkCount;
+    try {
+      const access = await this.services.locationSource.getAccess();
+      this.hasCheckOutage = false;
+      this.applyAccess(access, checkNumber);
+    } catch {
+      if (!this.hasCheckOutage)
+        this.store.dispatch(noticeRaised({ kind: 'locationRequestFailed' }));
+      this.hasCheckOutage = true;
+    }
   }
 
   requestForegroundPermission(): Promise<void> {
@@ -61,7 +74,7 @@ export class AccessController {
       runSystemPrompt(this.store, async () => {
         const access = await request();
         if (this.services.appLifecycle.getState() === 'active') {
-          this.applyAccess(access);
+          this.applyAccess(access, ++this.checkCount);
         } else {
           await this.waitUntilActive();
           await this.refreshAccess();
@@ -80,7 +93,9 @@ export class AccessController {
     });
   }
 
-  private applyAccess(access: LocationAccess): void {
+  private applyAccess(access: LocationAccess, checkNumber: number): void {
+    if (checkNumber < this.appliedCheckNumber) return;
+    this.appliedCheckNumber = checkNumber;
     this.store.dispatch(deviceChanged(access));
     // iOS reports no permission while location is off, although it is still granted.
     const isRevoked =

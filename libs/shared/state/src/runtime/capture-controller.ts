@@ -54,8 +54,8 @@ export class CaptureController {
   resumeCapture(): void {
     const { state } = selectSession(this.store.getState());
     if (state !== 'stopped' && state !== 'suspended') return;
-    this.updateSession({ state: 'running', stoppedAt: null });
-    this.enforceTrackLimit();
+    if (this.isTrackFull()) this.stopAtTrackLimit();
+    else this.updateSession({ state: 'running', stoppedAt: null });
   }
 
   setTarget(target: Position | null): void {
@@ -66,14 +66,15 @@ export class CaptureController {
     this.evaluateSuspension();
     if (!selectIsRunning(this.store.getState()) || !isValidFix(fix)) return;
 
-    const isAccepted = this.applyFix(fix);
+    // The track is already full if the process died before it stored the Stop.
+    const isAccepted = !this.isTrackFull() && this.applyFix(fix);
     this.backgroundActivity &&= updateBackgroundActivity(
       this.backgroundActivity,
       fix,
       isAccepted,
       this.clock.now(),
     );
-    this.enforceTrackLimit();
+    if (this.isTrackFull()) this.stopAtTrackLimit();
   }
 
   handleBackground(): void {
@@ -130,9 +131,12 @@ export class CaptureController {
     return record !== null;
   }
 
-  private enforceTrackLimit(): void {
+  private isTrackFull(): boolean {
     const pointCount = this.store.getState().flight.summary?.pointCount ?? 0;
-    if (pointCount < MAX_TRACK_POINT_COUNT) return;
+    return pointCount >= MAX_TRACK_POINT_COUNT;
+  }
+
+  private stopAtTrackLimit(): void {
     this.stopCapture();
     this.store.dispatch(noticeRaised({ kind: 'trackLimitReached' }));
   }

@@ -1,3 +1,4 @@
+import { type Fix, isValidFix } from '@windlayer/domain';
 import type { AppLifecycleState, DeviceServices } from '@windlayer/platform';
 import {
   selectIsForeground,
@@ -28,9 +29,17 @@ export function connectDeviceEvents(
 ): void {
   const { appLifecycle, clock, screenWakeLock } = services;
   const watch = new WatchController(store, services, {
-    onFix: (fix) => capture.handleFix(fix),
+    onFix: handleFix,
     onAccessChange: () => access.refreshAccess(),
   });
+
+  function handleFix(fix: Fix): void {
+    capture.handleFix(fix);
+    // In the background only a fix reveals that access is back. An outdated
+    // status would stop the watch at the next return to the foreground.
+    if (store.getState().device.status !== 'granted' && isValidFix(fix))
+      access.refreshAccess();
+  }
 
   function handleLifecycleChange(lifecycleState: AppLifecycleState): void {
     const isForeground = lifecycleState !== 'background';

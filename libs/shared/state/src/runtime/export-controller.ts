@@ -20,6 +20,9 @@ import { runSystemPrompt } from './system-prompt';
 const POINTS_PER_PAGE = 500;
 
 export class ExportController {
+  /** Lasts until the share sheet closes: a second export would truncate the shared file. */
+  private isExporting = false;
+
   constructor(
     private readonly store: AppStore,
     private readonly repository: FlightRepository,
@@ -28,10 +31,20 @@ export class ExportController {
 
   /** Writes the track as it is now and opens the share sheet. Failures become notices. */
   async exportFlight(): Promise<void> {
-    const { flight, exportProgress } = this.store.getState();
-    if (!flight.summary || exportProgress !== null) return;
-    const { session } = flight;
-    const { pointCount } = flight.summary;
+    const { session, summary } = this.store.getState().flight;
+    if (!summary || this.isExporting) return;
+    this.isExporting = true;
+    try {
+      await this.writeAndShareFile(session, summary.pointCount);
+    } finally {
+      this.isExporting = false;
+    }
+  }
+
+  private async writeAndShareFile(
+    session: Session,
+    pointCount: number,
+  ): Promise<void> {
     const fileName = formatGpxFileName(session.startedAt);
 
     try {

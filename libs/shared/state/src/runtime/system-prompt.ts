@@ -1,4 +1,4 @@
-import { deviceChanged } from '../store/device-slice';
+import { promptClosed, promptOpened } from '../store/device-slice';
 import type { AppStore } from '../store/store';
 
 /** Runs a permission prompt or share sheet without it counting as leaving the app. */
@@ -6,10 +6,10 @@ export async function runSystemPrompt<Result>(
   store: AppStore,
   showPrompt: () => Promise<Result>,
 ): Promise<Result> {
-  store.dispatch(deviceChanged({ isSystemPromptOpen: true }));
+  store.dispatch(promptOpened());
   try {
     return await showPrompt();
   } finally {
-    store.dispatch(deviceChanged({ isSystemPromptOpen: false }));
+    store.dispatch(promptClosed());
   }
 }

@@ -29,7 +29,7 @@ function getRequiredMode(state: AppState, currentMode: WatchMode): WatchMode {
   // Neither platform lets a watch start in the background: it can only continue.
   const continuesInBackground =
     currentMode === 'background' && settings.backgroundOn;
-  return continuesInBackground || device.isSystemPromptOpen
+  return continuesInBackground || device.openPromptCount > 0
     ? currentMode
     : 'off';
 }

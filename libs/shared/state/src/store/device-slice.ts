@@ -3,8 +3,8 @@ import type { LocationAccess } from '@windlayer/platform';
 
 interface DeviceState extends LocationAccess {
   isForeground: boolean;
-  /** A permission prompt or share sheet of ours is open. Android reports those as background. */
-  isSystemPromptOpen: boolean;
+  /** Permission prompts and share sheets of ours. Android can report them as background. */
+  openPromptCount: number;
   /** BG-ON was tapped and awaits the permission prompt. */
   isBackgroundRequestPending: boolean;
 }
@@ -13,7 +13,7 @@ const initialState: DeviceState = {
   status: 'denied',
   hasBackgroundPermission: false,
   isForeground: true,
-  isSystemPromptOpen: false,
+  openPromptCount: 0,
   isBackgroundRequestPending: false,
 };
 
@@ -27,7 +27,14 @@ export const deviceSlice = createSlice({
     ) => {
       Object.assign(state, payload);
     },
+    promptOpened: (state) => {
+      state.openPromptCount++;
+    },
+    promptClosed: (state) => {
+      state.openPromptCount--;
+    },
   },
 });
 
-export const { deviceChanged } = deviceSlice.actions;
+export const { deviceChanged, promptClosed, promptOpened } =
+  deviceSlice.actions;
