@@ -77,6 +77,17 @@ describe('the launch', () => {
     expect(hideSplashScreen).toHaveBeenCalledTimes(1);
   });
 
+  it('matches the status bar to the stored theme', async () => {
+    const setSystemAppearance = jest.fn();
+    await renderApp(await createPhone({ theme: 'night' }), {
+      setSystemAppearance,
+    });
+    expect(setSystemAppearance).toHaveBeenLastCalledWith({
+      preference: 'night',
+      isNight: true,
+    });
+  });
+
   it('can be retried once the disk has room', async () => {
     const phone = await createPhone();
     phone.sqlDriver.setDiskFull(true);

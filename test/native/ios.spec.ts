@@ -171,6 +171,10 @@ describe('Info.plist', () => {
     expect(infoPlist[plistKey]).toBe('$(GOOGLE_MAPS_API_KEY)');
   });
 
+  it('leaves the status bar to the view controller, as iOS 27 requires', () => {
+    expect(infoPlist.UIViewControllerBasedStatusBarAppearance).toBe(true);
+  });
+
   it('names a scene delegate that exists', () => {
     const [configuration] =
       infoPlist.UIApplicationSceneManifest.UISceneConfigurations

@@ -24,6 +24,7 @@ export async function renderApp(phone, overrides = {}) {
     appVersion: '1.2.3',
     hideSplashScreen: () => undefined,
     PagerView: GesturePager,
+    setSystemAppearance: () => undefined,
     TrackMapView: null,
     ...overrides,
   };

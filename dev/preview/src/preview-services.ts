@@ -36,6 +36,7 @@ export async function createPreviewServices(
     appVersion: 'preview',
     hideSplashScreen: () => undefined,
     PagerView: GesturePager,
+    setSystemAppearance: () => undefined,
     TrackMapView: null,
   };
 }

@@ -19,7 +19,7 @@ export function App({
     <GestureHandlerRootView>
       <SafeAreaProvider>
         {launch.status === 'failed' && (
-          <ThemeProvider preference="system">
+          <ThemeProvider preference="system" services={services}>
             <LaunchFailureScreen onRetry={launch.retry} />
           </ThemeProvider>
         )}

@@ -27,7 +27,7 @@ export function AppContent({
   const themePreference = useAppSelector((state) => state.settings.theme);
   return (
     <ForegroundGate>
-      <ThemeProvider preference={themePreference}>
+      <ThemeProvider preference={themePreference} services={services}>
         <ErrorBoundary FallbackComponent={RenderFailureScreen}>
           <RootNavigator services={services} />
         </ErrorBoundary>

@@ -1,8 +1,8 @@
-import type { DeviceServices } from '@windlayer/platform';
+import type { PlatformServices } from '@windlayer/platform';
 
 export type OsServices = Pick<
-  DeviceServices,
-  'appLifecycle' | 'locationSource'
+  PlatformServices,
+  'appLifecycle' | 'locationSource' | 'setSystemAppearance'
 >;
 
 /** Metro resolves this module to os-services.android.ts or os-services.ios.ts. */

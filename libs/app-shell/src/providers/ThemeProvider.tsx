@@ -1,17 +1,20 @@
 import type { ThemePreference } from '@windlayer/domain';
+import type { PlatformServices } from '@windlayer/platform';
 import { createTheme, getDensity } from '@windlayer/theme';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 interface ThemeProviderProps {
   preference: ThemePreference;
+  services: Pick<PlatformServices, 'setSystemAppearance'>;
   children: ReactNode;
 }
 
 export function ThemeProvider({
   preference,
+  services,
   children,
 }: ThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme();
@@ -24,10 +27,8 @@ export function ThemeProvider({
     () => createTheme(isNight, density, fontScale),
     [isNight, density, fontScale],
   );
-  return (
-    <PaperProvider theme={theme}>
-      <StatusBar barStyle={isNight ? 'light-content' : 'dark-content'} />
-      {children}
-    </PaperProvider>
-  );
+  useEffect(() => {
+    services.setSystemAppearance({ preference, isNight });
+  }, [services, preference, isNight]);
+  return <PaperProvider theme={theme}>{children}</PaperProvider>;
 }

@@ -7,5 +7,6 @@ export type * from './platform-services';
 export type * from './screen-wake-lock';
 export type * from './settings-storage';
 export type * from './sql-driver';
+export type * from './system-appearance';
 export type * from './track-map-view';
 export type * from './unsubscribe';
