@@ -30,6 +30,14 @@ it('enters the background when the activity stops', () => {
   expect(lifecycle.getState()).toBe('background');
 });
 
+it('stays active when a finished activity stops after its successor resumed', () => {
+  const { activity, lifecycle } = launchApp();
+  activity.onPause();
+  activity.onResume();
+  activity.onStop();
+  expect(lifecycle.getState()).toBe('active');
+});
+
 it('is in the background until the activity first resumes', () => {
   const { activity, lifecycle } = launchApp('background');
   activity.onPause();

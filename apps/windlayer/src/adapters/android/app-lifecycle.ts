@@ -25,9 +25,12 @@ export function createAndroidAppLifecycle(): AppLifecycle {
       setState('inactive');
     }
   });
-  DeviceEventEmitter.addListener('activityDidStop', () =>
-    setState('background'),
-  );
+  DeviceEventEmitter.addListener('activityDidStop', () => {
+    // A finished activity can stop after its successor has resumed.
+    if (state !== 'active') {
+      setState('background');
+    }
+  });
 
   return {
     getState: () => state,
