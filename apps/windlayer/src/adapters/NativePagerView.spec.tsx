@@ -31,6 +31,10 @@ it('opens on pageIndex without reporting a change', () => {
   expect(onPageChange).not.toHaveBeenCalled();
 });
 
+it('keeps the last page attached while the first one shows', () => {
+  expect(renderPager().pager.props.offscreenPageLimit).toBe(2);
+});
+
 it('scrolls when pageIndex changes', () => {
   const { setPageIndex, setPage } = renderPager();
   setPageIndex(2);

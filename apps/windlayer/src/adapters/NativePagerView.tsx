@@ -41,6 +41,8 @@ export function NativePagerView({
       ref={pagerRef}
       style={styles.pager}
       initialPage={initialPageIndex}
+      // Android detaches a page beyond this limit, and a detached map is rebuilt.
+      offscreenPageLimit={children.length - 1}
       onPageSelected={({ nativeEvent }) =>
         handlePageSelected(nativeEvent.position)
       }
