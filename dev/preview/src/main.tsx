@@ -4,7 +4,8 @@ import type { Fix } from '@windlayer/domain';
 import { parseFlightCsv, simulateFlight } from '@windlayer/flight-data';
 import { createRoot } from 'react-dom/client';
 import { Dimensions } from 'react-native';
-import { clickControl } from './click-control';
+import { cancelDraggedClicks } from './cancel-dragged-clicks';
+import { clickControl, tapControl } from './click-control';
 import { FlightPlayer } from './flight-player';
 import {
   deletePhoneSnapshot,
@@ -35,7 +36,8 @@ function loadFixes(): Fix[] {
 
 /** A browser has no system text size, so `?fontScale=1.3` stands in for it. */
 function applyFontScale(): void {
-  Dimensions.get('window').fontScale = Number(parameters.get('fontScale') ?? 1);
+  const fontScale = new URLSearchParams(location.search).get('fontScale');
+  Dimensions.get('window').fontScale = Number(fontScale ?? 1);
 }
 
 /** A phone that keeps its data across reloads. */
@@ -86,6 +88,7 @@ async function openScenario(name: string): Promise<void> {
   phoneRoot.render(<App services={services} />);
   for (const controlName of scenario.clicks ?? [])
     await clickControl(controlName);
+  if (scenario.tap) await tapControl(scenario.tap.name, scenario.tap.relativeY);
 }
 
 function renderControls(
@@ -109,6 +112,7 @@ function renderControls(
   );
 }
 
+cancelDraggedClicks(document.body);
 applyFontScale();
 Dimensions.addEventListener('change', applyFontScale);
 

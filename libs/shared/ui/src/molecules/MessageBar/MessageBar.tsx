@@ -24,7 +24,7 @@ export function MessageBar({
   return (
     <SurfaceContext value="light">
       <View style={styles.column}>
-        <View style={styles.bar}>
+        <View testID="message-bar" style={styles.bar}>
           {icon && <Icon name={icon} />}
           <View
             accessible
