@@ -41,6 +41,8 @@ export const DAY_PALETTE = {
   stale: '#86A6C0',
   /** Figures of such readings on a card: muted, and still 7:1. */
   staleText: '#314E66',
+  /** Their dots in the graph: 3:1 on the shaded bounds. */
+  staleDot: '#5F83A1',
   /** A row outside the bounds in the layer table. */
   excludedRow: '#E1EDF6',
 };
@@ -65,5 +67,6 @@ export const NIGHT_PALETTE: Palette = {
   accent: '#4D9BFF',
   stale: '#4F6F8B',
   staleText: '#93B1C9',
+  staleDot: '#6585A2',
   excludedRow: '#071522',
 };

@@ -1,16 +1,76 @@
-import { Panel, Screen, ScreenHeader } from '@windlayer/ui';
-import type { ReactElement } from 'react';
+import {
+  selectBinCount,
+  selectIsRunning,
+  useAppSelector,
+} from '@windlayer/state';
+import {
+  EmptyState,
+  Panel,
+  Screen,
+  ScreenHeader,
+  type Segment,
+  SegmentedControl,
+  Sheet,
+} from '@windlayer/ui';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import type { PlotQuantity } from '../feature/plot/projection';
+import { useStyles } from './GraphPage.styles';
+import { SteeringLimitsRow } from './limits/SteeringLimitsRow';
+import { WindPlot } from './plot/WindPlot';
+import { LayerTable } from './table/LayerTable';
+
+type GraphView = PlotQuantity | 'layers';
+
+const VIEWS: Segment<GraphView>[] = [
+  { value: 'heading', label: 'Heading' },
+  { value: 'speed', label: 'Speed' },
+  { value: 'layers', label: 'Layers' },
+];
+
+function GraphContent({ view }: { view: GraphView }): ReactElement {
+  const hasBins = useAppSelector((state) => selectBinCount(state) > 0);
+  const isRunning = useAppSelector(selectIsRunning);
+  if (!hasBins) {
+    return (
+      <EmptyState
+        icon="chart-scatter-plot"
+        title="No data captured yet."
+        message={
+          isRunning
+            ? 'Winds appear here as soon as the balloon moves.'
+            : 'Tap Start at launch to record each layer you fly through.'
+        }
+      />
+    );
+  }
+  return view === 'layers' ? <LayerTable /> : <WindPlot quantity={view} />;
+}
 
 interface GraphPageProps {
   onBack(): void;
 }
 
 export function GraphPage({ onBack }: GraphPageProps): ReactElement {
+  const styles = useStyles();
+  const [view, setView] = useState<GraphView>('heading');
   return (
     <Screen>
       <Panel>
-        <ScreenHeader title="Wind profile" backSide="left" onBack={onBack} />
+        <ScreenHeader title="Wind profile" backSide="right" onBack={onBack} />
+        <View style={styles.card}>
+          <GraphContent view={view} />
+        </View>
       </Panel>
+      <Sheet>
+        <SteeringLimitsRow />
+        <SegmentedControl<GraphView>
+          label="View"
+          segments={VIEWS}
+          value={view}
+          onChange={setView}
+        />
+      </Sheet>
     </Screen>
   );
 }

@@ -1,0 +1,71 @@
+import type { AltitudeBin } from '@windlayer/domain';
+import { useAppSelector } from '@windlayer/state';
+import { useAppTheme } from '@windlayer/theme';
+import type { ReactElement } from 'react';
+import { Circle, Path } from 'react-native-svg';
+import {
+  selectBalloonAltitudeFt,
+  selectBalloonVelocity,
+} from '../../feature/balloon-selectors';
+import type { Projection } from '../../feature/plot/projection';
+import { PlotCanvas } from './PlotCanvas';
+
+const BALLOON_RADIUS = 7;
+const SELECTION_RADIUS = 11;
+
+interface PlotMarkersProps {
+  projection: Projection;
+  selectedBin: AltitudeBin | null;
+}
+
+/** The balloon's altitude and wind, and a crosshair on the touched bin. */
+export function PlotMarkers({
+  projection,
+  selectedBin,
+}: PlotMarkersProps): ReactElement {
+  const { metrics, palette } = useAppTheme();
+  const altitudeFt = useAppSelector(selectBalloonAltitudeFt);
+  const velocity = useAppSelector(selectBalloonVelocity);
+  const { width, height, getX, getY } = projection;
+  return (
+    <PlotCanvas size={projection}>
+      {altitudeFt !== null && (
+        <Path
+          testID="present-altitude"
+          d={`M0 ${getY(altitudeFt)}H${width}`}
+          stroke={palette.balloonLine}
+          strokeWidth={2}
+          strokeDasharray="6 4"
+        />
+      )}
+      {altitudeFt !== null && velocity && (
+        <Circle
+          cx={getX(velocity)}
+          cy={getY(altitudeFt)}
+          r={BALLOON_RADIUS * metrics.scale}
+          fill={palette.balloon}
+          stroke={palette.card}
+          strokeWidth={2}
+        />
+      )}
+      {selectedBin && (
+        <>
+          <Path
+            d={`M0 ${getY(selectedBin.altitudeFt)}H${width}M${getX(selectedBin)} 0V${height}`}
+            fill="none"
+            stroke={palette.panelText}
+          />
+          <Circle
+            cx={getX(selectedBin)}
+            cy={getY(selectedBin.altitudeFt)}
+            r={SELECTION_RADIUS * metrics.scale}
+            fill={palette.card}
+            fillOpacity={0.6}
+            stroke={palette.panelText}
+            strokeWidth={2.5}
+          />
+        </>
+      )}
+    </PlotCanvas>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { PlotQuantity } from '../../feature/plot/projection';
+import { useMeasuredSize } from '../../feature/useMeasuredSize';
+import { PlotArea } from './PlotArea';
+import { PlotLegend } from './PlotLegend';
+import { useStyles } from './WindPlot.styles';
+
+export function WindPlot({
+  quantity,
+}: {
+  quantity: PlotQuantity;
+}): ReactElement {
+  const styles = useStyles();
+  const [size, handleLayout] = useMeasuredSize();
+  return (
+    <>
+      <View style={styles.frame}>
+        <View
+          testID="plot-frame"
+          onLayout={handleLayout}
+          style={styles.drawing}
+        />
+        {size && <PlotArea quantity={quantity} size={size} />}
+      </View>
+      <PlotLegend />
+    </>
+  );
+}
