@@ -4,6 +4,7 @@ import BootSplash from 'react-native-bootsplash';
 import { version } from '../package.json';
 import { clock } from './adapters/clock';
 import { fileExporter } from './adapters/file-exporter';
+import { GoogleTrackMapView } from './adapters/GoogleTrackMapView';
 import { NativePagerView } from './adapters/NativePagerView';
 import { createOsServices } from './adapters/os-services';
 import { screenWakeLock } from './adapters/screen-wake-lock';
@@ -32,7 +33,7 @@ export function getPlatformServices({
     screenWakeLock,
     settingsStorage: createAsyncStorage('settings'),
     sqlDriver,
-    TrackMapView: hasGoogleMapsApiKey ? null : null,
+    TrackMapView: hasGoogleMapsApiKey ? GoogleTrackMapView : null,
   };
   return services;
 }
