@@ -34,27 +34,28 @@ async function recordOnePoint(app) {
   return (await readStoredFlight(app.phone)).points;
 }
 
+/** Overwrites the last page of `tableName`, or the one `pageOffset` pages before it. */
+async function launchOnDamagedFile(tableName, pageOffset = 0) {
+  const { directory, connection, path } = await createFlightFile();
+  const [{ pageNumber }] = connection.execute({
+    sql: 'SELECT pageno AS pageNumber FROM dbstat WHERE name = ? ORDER BY pageno DESC LIMIT 1 OFFSET ?',
+    params: [tableName, pageOffset],
+  });
+  connection.close();
+  const bytes = readFileSync(path).fill(
+    0xff,
+    (pageNumber - 1) * PAGE_SIZE,
+    pageNumber * PAGE_SIZE,
+  );
+  writeFileSync(path, bytes);
+  return { app: await launchApp(createPhone(directory)), directory, bytes };
+}
+
 describe.each(['sqlite_schema', 'altitude_bin', 'track_point'])(
   'a database with a damaged page in %s',
   (tableName) => {
-    async function launchOnDamagedFile() {
-      const { directory, connection, path } = await createFlightFile();
-      const [{ pageNumber }] = connection.execute({
-        sql: 'SELECT max(pageno) AS pageNumber FROM dbstat WHERE name = ?',
-        params: [tableName],
-      });
-      connection.close();
-      const bytes = readFileSync(path).fill(
-        0xff,
-        (pageNumber - 1) * PAGE_SIZE,
-        pageNumber * PAGE_SIZE,
-      );
-      writeFileSync(path, bytes);
-      return { app: await launchApp(createPhone(directory)), directory, bytes };
-    }
-
     it('is kept under another name, and the pilot is told', async () => {
-      const { app, directory, bytes } = await launchOnDamagedFile();
+      const { app, directory, bytes } = await launchOnDamagedFile(tableName);
 
       expect(app.getNoticeKinds()).toEqual(['databaseUnreadable']);
       const keptName = `unreadable-${app.clock.now()}-${DATABASE_FILE_NAME}`;
@@ -62,12 +63,50 @@ describe.each(['sqlite_schema', 'altitude_bin', 'track_point'])(
     });
 
     it('does not keep the next flight from being stored', async () => {
-      const { app } = await launchOnDamagedFile();
+      const { app } = await launchOnDamagedFile(tableName);
 
       expect(await recordOnePoint(app)).toHaveLength(1);
     });
   },
 );
+
+describe('a database with a damaged page deep in the track', () => {
+  async function startOnDamagedFile() {
+    const damaged = await launchOnDamagedFile('track_point', 1);
+    const noticeRaised = new Promise((resolve) =>
+      damaged.app.store.subscribe(
+        () =>
+          damaged.app.getNoticeKinds().includes('databaseUnreadable') &&
+          resolve(),
+      ),
+    );
+    damaged.app.capture.startCapture();
+    damaged.app.playLegs(LEG);
+    await noticeRaised;
+    return damaged;
+  }
+
+  it('still opens with its bins', async () => {
+    const { app } = await launchOnDamagedFile('track_point', 1);
+
+    expect(app.store.getState().flight.binCount).toBe(200);
+  });
+
+  it('is kept under another name when Start cannot clear it', async () => {
+    const { directory, bytes } = await startOnDamagedFile();
+
+    const keptName = readdirSync(directory).find((name) =>
+      name.startsWith('unreadable-'),
+    );
+    expect(readFileSync(join(directory, keptName)).equals(bytes)).toBe(true);
+  });
+
+  it('loses no fix of the next flight', async () => {
+    const { app } = await startOnDamagedFile();
+
+    expect((await readStoredFlight(app.phone)).points).toHaveLength(1);
+  });
+});
 
 describe('a database that is temporarily inaccessible', () => {
   it.each([

@@ -43,7 +43,7 @@ const FIXED_CONTENT: Record<
     icon: 'database-alert-outline',
     title: 'The saved flight could not be read',
     message:
-      'Its file is kept on this phone under another name. You can start a new capture.',
+      'Its file is kept on this phone under another name. New flights are saved as usual.',
     isDialog: true,
   },
   exportFailed: {

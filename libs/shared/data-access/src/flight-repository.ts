@@ -21,6 +21,7 @@ import {
   SELECT_SUMMARY,
   type SessionRow,
 } from './flight-statements';
+import { migrateSchema } from './schema';
 
 /** What a launch needs. The track itself stays in the database. */
 export interface StoredFlight {
@@ -33,6 +34,7 @@ export interface StoredFlight {
 interface PendingWrite {
   statements: SqlStatement[];
   point?: TrackPoint;
+  clearsFlight?: true;
 }
 
 function convertToSession({
@@ -54,11 +56,17 @@ function convertToSession({
 export class FlightRepository {
   private pendingWrites: PendingWrite[] = [];
 
-  constructor(private readonly connection: SqlConnection) {}
+  constructor(
+    private connection: SqlConnection,
+    private readonly openReplacement: () => Promise<SqlConnection>,
+  ) {}
 
   loadFlight(): StoredFlight {
     const [sessionRow] = this.connection.execute<SessionRow>(SELECT_SESSION);
     const [summary] = this.connection.execute<TrackSummary>(SELECT_SUMMARY);
+    // Throws if the page that the next point would be appended to is damaged.
+    if (summary)
+      this.readTrackPoints(summary.pointCount - 1, summary.pointCount);
     return {
       session: sessionRow ? convertToSession(sessionRow) : IDLE_SESSION,
       bins: this.connection.execute<AltitudeBin>(SELECT_BINS),
@@ -96,6 +104,7 @@ export class FlightRepository {
     this.pendingWrites = [];
     this.enqueueWrite({
       statements: [...CLEAR_FLIGHT, createUpsertSession(session)],
+      clearsFlight: true,
     });
   }
 
@@ -124,6 +133,21 @@ export class FlightRepository {
     } finally {
       this.pendingWrites.splice(0, committedCount);
     }
+  }
+
+  /** A damaged page deep in the previous track shows only when Start tries to delete it. */
+  isClearingBlocked(writeError: unknown): boolean {
+    return (
+      this.pendingWrites[0]?.clearsFlight === true &&
+      /malformed/.test(String(writeError))
+    );
+  }
+
+  /** Loses nothing while the clearing is blocked: the whole new flight is still queued. */
+  async replaceDatabase(): Promise<void> {
+    this.connection.close();
+    this.connection = await this.openReplacement();
+    migrateSchema(this.connection);
   }
 
   private enqueueWrite(write: PendingWrite): void {

@@ -16,28 +16,26 @@ export interface FlightDatabase {
   problem: DatabaseProblem | null;
 }
 
-/** A launch reads no track point, but a damaged page among them would fail every Start. */
-function verifyIntegrity(connection: SqlConnection): void {
-  const [row] = connection.execute<{ quick_check: string }>({
-    sql: 'PRAGMA quick_check(1)',
-  });
-  if (row!.quick_check !== 'ok') {
-    throw new Error(`PRAGMA quick_check failed: ${row!.quick_check}`);
-  }
+/** Renames the closed database `fileName`, and opens an empty one in its place. */
+async function replaceDatabase(
+  driver: SqlDriver,
+  fileName: string,
+  now: number,
+): Promise<SqlConnection> {
+  await driver.renameDatabase(fileName, `unreadable-${now}-${fileName}`);
+  return driver.openDatabase(fileName);
 }
 
 /** Returns `null`, without writing to the file, if a newer app version created it. */
 function loadDatabase(
-  driver: SqlDriver,
-  fileName: string,
+  connection: SqlConnection,
+  openReplacement: () => Promise<SqlConnection>,
 ): FlightDatabase | null {
-  const connection = driver.openDatabase(fileName);
   try {
     // The connection stays open: closing it would merge the write-ahead log into the file.
     if (readSchemaVersion(connection) > SCHEMA_VERSION) return null;
-    verifyIntegrity(connection);
     migrateSchema(connection);
-    const repository = new FlightRepository(connection);
+    const repository = new FlightRepository(connection, openReplacement);
     return { repository, flight: repository.loadFlight(), problem: null };
   } catch (error) {
     connection.close();
@@ -45,19 +43,19 @@ function loadDatabase(
   }
 }
 
-/** An unreadable file is renamed and replaced by an empty database. */
 async function loadOrReplaceDatabase(
   driver: SqlDriver,
   fileName: string,
   now: number,
 ): Promise<FlightDatabase | null> {
+  const openReplacement = (): Promise<SqlConnection> =>
+    replaceDatabase(driver, fileName, now);
   try {
-    return loadDatabase(driver, fileName);
+    return loadDatabase(driver.openDatabase(fileName), openReplacement);
   } catch (error) {
     if (TRANSIENT_ERROR_PATTERN.test(String(error))) throw error;
-    await driver.renameDatabase(fileName, `unreadable-${now}-${fileName}`);
     return {
-      ...loadDatabase(driver, fileName)!,
+      ...loadDatabase(await openReplacement(), openReplacement)!,
       problem: 'databaseUnreadable',
     };
   }

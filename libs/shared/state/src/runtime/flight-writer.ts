@@ -14,10 +14,9 @@ export class FlightWriter {
   runWrite(write: (repository: FlightRepository) => void): void {
     try {
       write(this.repository);
-    } catch {
-      if (!this.hasOutage)
-        this.store.dispatch(noticeRaised({ kind: 'flightWriteFailed' }));
-      this.hasOutage = true;
+    } catch (error) {
+      if (this.repository.isClearingBlocked(error)) this.replaceDatabase();
+      else this.reportOutage();
       return;
     }
     if (this.hasOutage) {
@@ -30,5 +29,22 @@ export class FlightWriter {
   /** After a Stop no further write would trigger the retry. */
   retryWrites(): void {
     this.runWrite((repository) => repository.flushWrites());
+  }
+
+  private reportOutage(): void {
+    if (!this.hasOutage)
+      this.store.dispatch(noticeRaised({ kind: 'flightWriteFailed' }));
+    this.hasOutage = true;
+  }
+
+  private async replaceDatabase(): Promise<void> {
+    try {
+      await this.repository.replaceDatabase();
+    } catch {
+      this.reportOutage();
+      return;
+    }
+    this.store.dispatch(noticeRaised({ kind: 'databaseUnreadable' }));
+    this.retryWrites();
   }
 }
