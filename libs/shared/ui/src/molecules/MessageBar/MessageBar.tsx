@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { AppText } from '../../atoms/AppText/AppText';
 import { Icon, type IconName } from '../../atoms/Icon/Icon';
 import { SurfaceContext } from '../../context/surface-context';
@@ -21,6 +21,11 @@ export function MessageBar({
   children,
 }: MessageBarProps): ReactElement {
   const styles = useStyles();
+  // iOS has no live regions.
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(`${title} ${message}`),
+    [title, message],
+  );
   return (
     <SurfaceContext value="light">
       <View style={styles.column}>
@@ -29,7 +34,7 @@ export function MessageBar({
           <View
             accessible
             role="alert"
-            aria-live="assertive"
+
             style={styles.text}
           >
             <AppText variant="button">{title}</AppText>
