@@ -51,7 +51,7 @@ function createBoundaryRule(additionalTypes) {
 }
 
 export default typescript.config(
-  { ignores: ['**/dist', '**/android', '**/ios'] },
+  { ignores: ['**/dist', 'apps/windlayer/android', 'apps/windlayer/ios'] },
   js.configs.recommended,
   typescript.configs.recommended,
   reactHooks.configs.flat.recommended,
