@@ -56,7 +56,7 @@ export function GraphPage({ onBack }: GraphPageProps): ReactElement {
   const [view, setView] = useState<GraphView>('heading');
   return (
     <Screen>
-      <Panel>
+      <Panel style={styles.panel}>
         <ScreenHeader title="Wind profile" backSide="right" onBack={onBack} />
         <View style={styles.card}>
           <GraphContent view={view} />

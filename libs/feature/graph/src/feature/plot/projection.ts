@@ -22,6 +22,8 @@ export interface Projection extends Size {
   quantity: PlotQuantity;
   valueRange: AxisRange;
   altitudeRange: AxisRange;
+  /** Where the axes end. */
+  edges: { left: number; right: number; top: number; bottom: number };
   /** `value` is in the terms of `valueRange`. */
   getValueX(value: number): number;
   getX(velocity: Velocity): number;
@@ -47,6 +49,12 @@ export function createProjection(
     altitudeRange,
     width,
     height,
+    edges: {
+      left: EDGE_INSET,
+      right: width - EDGE_INSET,
+      top: EDGE_INSET,
+      bottom: height - EDGE_INSET,
+    },
     getValueX,
     getX:
       quantity === 'speed'

@@ -39,7 +39,7 @@ export function SteeringLimitsRow(): ReactElement {
       {limits?.kind === 'all' && (
         <LimitsMessage
           title="All directions"
-          detail="Combining layers can lead anywhere."
+          detail="Combining layers reaches any heading."
         />
       )}
       {!limits && hasBins && (

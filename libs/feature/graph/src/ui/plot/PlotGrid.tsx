@@ -20,13 +20,9 @@ export const PlotGrid = memo(function PlotGrid({
 }: PlotGridProps): ReactElement {
   const { palette } = useAppTheme();
   const { lowerFt, upperFt } = useAppSelector(selectBounds);
-  const { altitudeRange, valueRange, getValueX, getY } = projection;
-  const left = getValueX(valueRange.min);
-  const right = getValueX(valueRange.max);
-  const top = getY(altitudeRange.max);
-  const bottom = getY(altitudeRange.min);
-  const boundsTop = Math.max(top, getY(upperFt));
-  const boundsBottom = Math.min(bottom, getY(lowerFt));
+  const { left, right, top, bottom } = projection.edges;
+  const boundsTop = Math.max(top, projection.getY(upperFt));
+  const boundsBottom = Math.min(bottom, projection.getY(lowerFt));
   const gridLines = [
     ...altitudeTicks.map(({ offset }) => `M${left} ${offset}H${right}`),
     ...valueTicks.map(({ offset }) => `M${offset} ${top}V${bottom}`),

@@ -26,13 +26,14 @@ export function PlotMarkers({
   const { metrics, palette } = useAppTheme();
   const altitudeFt = useAppSelector(selectBalloonAltitudeFt);
   const velocity = useAppSelector(selectBalloonVelocity);
-  const { width, height, getX, getY } = projection;
+  const { left, right, top, bottom } = projection.edges;
+  const { getX, getY } = projection;
   return (
     <PlotCanvas size={projection}>
       {altitudeFt !== null && (
         <Path
           testID="present-altitude"
-          d={`M0 ${getY(altitudeFt)}H${width}`}
+          d={`M${left} ${getY(altitudeFt)}H${right}`}
           stroke={palette.balloonLine}
           strokeWidth={2}
           strokeDasharray="6 4"
@@ -51,7 +52,7 @@ export function PlotMarkers({
       {selectedBin && (
         <>
           <Path
-            d={`M0 ${getY(selectedBin.altitudeFt)}H${width}M${getX(selectedBin)} 0V${height}`}
+            d={`M${left} ${getY(selectedBin.altitudeFt)}H${right}M${getX(selectedBin)} ${top}V${bottom}`}
             fill="none"
             stroke={palette.panelText}
           />

@@ -19,33 +19,33 @@ import { useStyles } from './LayerTable.styles';
 
 interface CellProps {
   altitudeFt: number;
-  isStale: boolean;
+  isMuted: boolean;
 }
 
-function getTextProps(isStale: boolean): AppTextProps {
+function getTextProps(isMuted: boolean): AppTextProps {
   return {
     variant: 'cellLight',
-    color: isStale ? 'staleText' : 'panelText',
+    color: isMuted ? 'staleText' : 'panelText',
     numberOfLines: 1,
   };
 }
 
 export const HeadingCell = memo(function HeadingCell({
   altitudeFt,
-  isStale,
+  isMuted,
   isBestLayer,
 }: CellProps & { isBestLayer: boolean }): ReactElement {
   const styles = useStyles();
   const headingDeg = useAppSelector((state) =>
     selectLayerHeadingDeg(state, altitudeFt),
   );
-  const textProps = getTextProps(isStale);
+  const textProps = getTextProps(isMuted);
   return (
     <View style={styles.headingCell}>
       {headingDeg !== null && (
         <View style={{ transform: [{ rotate: `${headingDeg}deg` }] }}>
           <Icon
-            name={isStale ? 'navigation-outline' : 'navigation'}
+            name={isMuted ? 'navigation-outline' : 'navigation'}
             size={19}
             color={isBestLayer ? 'target' : textProps.color}
           />
@@ -60,12 +60,12 @@ export const HeadingCell = memo(function HeadingCell({
 
 export const TurnCell = memo(function TurnCell({
   altitudeFt,
-  isStale,
+  isMuted,
 }: CellProps): ReactElement {
   const turnDeg = useAppSelector((state) =>
     selectLayerTurnDeg(state, altitudeFt),
   );
-  const textProps = getTextProps(isStale);
+  const textProps = getTextProps(isMuted);
   if (turnDeg === null) return <AppText {...textProps}>{NO_VALUE}</AppText>;
   if (turnDeg === 0) return <AppText {...textProps}>0°</AppText>;
   const angle = `${Math.abs(turnDeg)}°`;
@@ -81,7 +81,7 @@ export const TurnCell = memo(function TurnCell({
 
 export const SpeedCell = memo(function SpeedCell({
   altitudeFt,
-  isStale,
+  isMuted,
 }: CellProps): ReactElement {
   const styles = useStyles();
   const { speedUnit } = useUnits();
@@ -96,12 +96,12 @@ export const SpeedCell = memo(function SpeedCell({
       variant="cellLight"
       style={styles.speedCell}
     >
-      <AppText {...getTextProps(isStale)}>{text}</AppText>
+      <AppText {...getTextProps(isMuted)}>{text}</AppText>
       <View style={styles.speedBarTrack}>
         <View
           style={[
             styles.speedBar,
-            isStale && styles.staleSpeedBar,
+            isMuted && styles.staleSpeedBar,
             { width: `${barPercent}%` },
           ]}
         />

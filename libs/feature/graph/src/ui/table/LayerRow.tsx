@@ -34,7 +34,9 @@ export const LayerRow = memo(function LayerRow({
   );
   const { isBalloonLayer, isBestLayer, isOutOfBounds, isStale } = status;
   const altitude = formatAltitude(altitudeFt, altUnit);
-  const color = isStale ? 'staleText' : 'panelText';
+  // Muted figures would lack contrast on the balloon's row.
+  const isMuted = isStale && !isBalloonLayer;
+  const color = isMuted ? 'staleText' : 'panelText';
   return (
     <View
       testID={`layer ${altitude}`}
@@ -66,17 +68,17 @@ export const LayerRow = memo(function LayerRow({
       </UnitToggle>
       <HeadingCell
         altitudeFt={altitudeFt}
-        isStale={isStale}
+        isMuted={isMuted}
         isBestLayer={isBestLayer}
       />
       <View style={styles.turnCell}>
         {isBalloonLayer ? (
           <AppText variant="cell">You</AppText>
         ) : (
-          <TurnCell altitudeFt={altitudeFt} isStale={isStale} />
+          <TurnCell altitudeFt={altitudeFt} isMuted={isMuted} />
         )}
       </View>
-      <SpeedCell altitudeFt={altitudeFt} isStale={isStale} />
+      <SpeedCell altitudeFt={altitudeFt} isMuted={isMuted} />
       <View style={styles.ageCell}>
         {isStale && <Icon name="history" size={14} color={color} />}
         <AppText variant="unit" color={color} numberOfLines={1}>

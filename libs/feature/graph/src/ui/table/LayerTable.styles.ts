@@ -29,6 +29,7 @@ export const useStyles = createStyles(({ metrics, palette }) => {
       backgroundColor: palette.panelOutline,
     },
     excludedRow: { backgroundColor: palette.excludedRow },
+    gapRow: { backgroundColor: palette.panel },
     balloonRow: { backgroundColor: palette.balloonRow },
     boundsRail: {
       position: 'absolute',

@@ -41,7 +41,7 @@ export function NoteRow({ row }: { row: Note }): ReactElement {
       quantity="altitude"
       label={text}
       variant="caption"
-      style={styles.note}
+      style={[styles.note, row.kind === 'gap' && styles.gapRow]}
     >
       <View style={styles.divider} />
       <Icon
