@@ -1,4 +1,5 @@
 import type { Settings } from '@windlayer/domain';
+import { FixScript, type Leg, playFix } from '@windlayer/stand-ins';
 import type { Runtime } from '@windlayer/state';
 import type { FlightPlayer } from '../flight-player';
 import type { PreviewServices } from '../preview-services';
@@ -16,6 +17,8 @@ export interface Scenario {
   afterLaunch?(context: ScenarioContext): void | Promise<void>;
   /** Accessible names of the controls to click, in order. */
   clicks?: string[];
+  /** The accessible name of a gesture area to tap after the clicks, and the height of the tap from 0 (top) to 1. */
+  tap?: { name: string; relativeY: number };
 }
 
 /** Starts a capture and plays the first `minutes` of the flight. */
@@ -25,6 +28,16 @@ export function playFlight(
 ): void {
   runtime.capture.startCapture();
   player.advanceBy(minutes * 60_000);
+}
+
+/** Starts a capture and plays one fix per leg. */
+export function playLegs(
+  { services, runtime }: ScenarioContext,
+  legs: Leg[],
+): void {
+  const script = new FixScript(() => services.clock.now());
+  runtime.capture.startCapture();
+  for (const leg of legs) playFix(services, script.createFix(leg));
 }
 
 /** Minute 50 of the flight, with custom bounds. */
