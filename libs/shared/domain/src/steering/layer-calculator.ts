@@ -121,13 +121,13 @@ function updateLayers(
 
 /**
  * The result depends only on the arguments. A call recomputes only the layers
- * near the groups that differ from those of the previous call.
+ * near the groups that differ from those of the previous call with the same unit.
  */
 export function createLayerCalculator(): LayerCalculator {
-  let cache = createCache('ft');
+  const caches = { ft: createCache('ft'), m: createCache('m') };
 
   return (groups, unit, latestSampleTime) => {
-    if (unit !== cache.unit) cache = createCache(unit);
+    const cache = caches[unit];
 
     // Weights use relative ages, which are constant unless the clock was set back.
     const haveAgesChanged =
