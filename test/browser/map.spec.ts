@@ -84,6 +84,14 @@ test('a pinch magnifies the map', async ({ page }) => {
     .toBeGreaterThan(2 * initialOffset);
 });
 
+test('the track ends at the balloon', async ({ page }) => {
+  await openScenario(page, 'map');
+  const balloon = await getMarkerCentre(page, 'balloon');
+  // The simulated flight heads north, so the top of the track is its end.
+  const { y } = await page.getByTestId('trackTail').boundingBox();
+  expect(Math.abs(y - balloon.y)).toBeLessThan(10);
+});
+
 test('the zoom button halves the scale', async ({ page }) => {
   await openScenario(page, 'map-target');
   const initialOffset = await getTargetOffset(page);

@@ -12,21 +12,18 @@ export function CentreMark(): ReactElement {
   const { metrics, palette } = useAppTheme();
   const size = MARK_SIZE * metrics.scale;
   return (
-    <View
-      role="img"
-      accessible
-      aria-label="Map centre"
-      style={useStyles().container}
-    >
-      <Svg
-        width={size}
-        height={size}
-        viewBox={`${-MARK_SIZE / 2} ${-MARK_SIZE / 2} ${MARK_SIZE} ${MARK_SIZE}`}
-        strokeLinecap="round"
-      >
-        <Path d={CROSS_PATH} stroke={palette.card} strokeWidth={7} />
-        <Path d={CROSS_PATH} stroke={palette.target} strokeWidth={3} />
-      </Svg>
+    <View style={useStyles().container}>
+      <View accessible role="img" aria-label="Map centre">
+        <Svg
+          width={size}
+          height={size}
+          viewBox={`${-MARK_SIZE / 2} ${-MARK_SIZE / 2} ${MARK_SIZE} ${MARK_SIZE}`}
+          strokeLinecap="round"
+        >
+          <Path d={CROSS_PATH} stroke={palette.card} strokeWidth={7} />
+          <Path d={CROSS_PATH} stroke={palette.target} strokeWidth={3} />
+        </Svg>
+      </View>
     </View>
   );
 }

@@ -10,6 +10,7 @@ export const useStyles = createStyles(({ metrics }) => ({
     columnGap: metrics.gap,
     minHeight: metrics.controlHeight,
     marginTop: -metrics.gap,
+    paddingVertical: metrics.gap,
     marginRight: metrics.controlHeight - metrics.gap * 1.5,
   },
   clearButton: { position: 'absolute', top: 0, right: 0 },

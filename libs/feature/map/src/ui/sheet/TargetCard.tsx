@@ -60,7 +60,7 @@ export function TargetCard(): ReactElement {
           {isOutOfReach ? 'Out of reach' : 'Target'}
         </AppText>
         {guidance && (
-          <AppText variant="figureSmall" color="targetOnSheet">
+          <AppText variant="figureSmall">
             {`${formatDistance(guidance.distanceM, speedUnit)} · ${formatHeading(guidance.bearingDeg)}`}
           </AppText>
         )}

@@ -66,8 +66,9 @@ export function OverlayDrawing({
         {lines.map((line) => {
           if (line.vertices.length < 2) return null;
           const { x, y } = project(line.vertices[0]!);
+          // A matrix, because the library converts any other transform to text and parses it.
           return (
-            <G key={line.id} transform={[{ translateX: x }, { translateY: y }]}>
+            <G key={line.id} transform={[1, 0, 0, 1, x, y]}>
               <LinePath {...line} zoom={camera.zoom} />
             </G>
           );
