@@ -22,7 +22,7 @@ const MIN_SPEED_RANGE_MPS = 3;
 interface GroupStatistics {
   maxSpeedMps: number;
   /** The number of bins in each sector of headings. */
-  sectorCounts: Map<number, number>;
+  sectorCounts: number[];
 }
 
 const statisticsCache = new WeakMap<BinGroup, GroupStatistics>();
@@ -30,11 +30,10 @@ const statisticsCache = new WeakMap<BinGroup, GroupStatistics>();
 function getStatistics(group: BinGroup): GroupStatistics {
   const cached = statisticsCache.get(group);
   if (cached) return cached;
-  const sectorCounts = new Map<number, number>();
+  const sectorCounts = new Array<number>(SECTOR_COUNT).fill(0);
   let maxSpeedMps = 0;
   for (const { headingDeg, speedMps } of group.bins) {
-    const sector = Math.floor(headingDeg / SECTOR_WIDTH_DEG);
-    sectorCounts.set(sector, (sectorCounts.get(sector) ?? 0) + 1);
+    sectorCounts[Math.floor(headingDeg / SECTOR_WIDTH_DEG)]!++;
     if (speedMps > maxSpeedMps) maxSpeedMps = speedMps;
   }
   const statistics = { maxSpeedMps, sectorCounts };
@@ -78,9 +77,9 @@ export function getSpeedRange(groups: BinGroups): AxisRange {
 function countBinsBySector(groups: BinGroups): number[] {
   const counts = new Array<number>(SECTOR_COUNT).fill(0);
   for (const group of groups) {
-    getStatistics(group).sectorCounts.forEach((count, sector) => {
-      counts[sector]! += count;
-    });
+    const { sectorCounts } = getStatistics(group);
+    for (let sector = 0; sector < SECTOR_COUNT; sector++)
+      counts[sector]! += sectorCounts[sector]!;
   }
   return counts;
 }

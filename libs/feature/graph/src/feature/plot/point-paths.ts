@@ -34,15 +34,10 @@ function getAgeClass(ageMs: number): AgeClass {
   return ageMs > FRESH_AGE_MS ? 'recent' : 'fresh';
 }
 
-/** The last reference time at which a reading is certain to keep `ageClass`. */
-function getExpiryTime(
-  ageClass: AgeClass,
-  capturedAt: number,
-  referenceTime: number,
-): number {
-  if (ageClass === 'fresh') return capturedAt + FRESH_AGE_MS;
-  if (ageClass === 'recent') return capturedAt + STALE_AGE_MS;
-  return capturedAt > referenceTime ? capturedAt - 1 : Infinity;
+/** The last reference time with `ageClass`. 'stale' is for a reading stamped in the future. */
+function getExpiryTime(ageClass: AgeClass, capturedAt: number): number {
+  if (ageClass === 'stale') return capturedAt - 1;
+  return capturedAt + (ageClass === 'fresh' ? FRESH_AGE_MS : STALE_AGE_MS);
 }
 
 function buildGroupPaths(
@@ -51,31 +46,37 @@ function buildGroupPaths(
   referenceTime: number,
 ): GroupPaths {
   const { getX, getY } = projection;
-  // Bins on the same whole point are drawn once.
-  const dots = {
-    fresh: new Set<string>(),
-    recent: new Set<string>(),
-    stale: new Set<string>(),
-  };
-  let validUntil = Infinity;
-  for (const bin of group.bins) {
-    const ageClass = getAgeClass(getAgeMs(bin.capturedAt, referenceTime));
-    dots[ageClass].add(
-      `M${Math.round(getX(bin))} ${Math.round(getY(bin.altitudeFt))}h.1`,
-    );
-    validUntil = Math.min(
-      validUntil,
-      getExpiryTime(ageClass, bin.capturedAt, referenceTime),
-    );
-  }
-  return {
+  const rowLength = Math.ceil(projection.width);
+  const paths = {
     projection,
     validFrom: referenceTime,
-    validUntil,
-    fresh: [...dots.fresh].join(''),
-    recent: [...dots.recent].join(''),
-    stale: [...dots.stale].join(''),
+    validUntil: Infinity,
+    fresh: '',
+    recent: '',
+    stale: '',
   };
+  // A bin is skipped if the last dot on its whole point has the same age class.
+  const drawnClasses = new Map<number, AgeClass>();
+  for (const bin of group.bins) {
+    const { altitudeFt, capturedAt } = bin;
+    // Most bins of a long flight are stale for good, and skip the classification.
+    let ageClass: AgeClass = 'stale';
+    if (referenceTime - capturedAt <= STALE_AGE_MS) {
+      ageClass = getAgeClass(getAgeMs(capturedAt, referenceTime));
+      paths.validUntil = Math.min(
+        paths.validUntil,
+        getExpiryTime(ageClass, capturedAt),
+      );
+    }
+
+    const x = Math.round(getX(bin));
+    const y = Math.round(getY(altitudeFt));
+    const pointIndex = y * rowLength + x;
+    if (drawnClasses.get(pointIndex) === ageClass) continue;
+    drawnClasses.set(pointIndex, ageClass);
+    paths[ageClass] += `M${x} ${y}h.1`;
+  }
+  return paths;
 }
 
 function getGroupPaths(

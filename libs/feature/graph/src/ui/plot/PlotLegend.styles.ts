@@ -22,6 +22,8 @@ export const useStyles = createStyles(({ metrics, palette }) => {
   }
   return {
     legend: {
+      // The speed axis's touch area overhangs the legend.
+      pointerEvents: 'none',
       flexDirection: 'row',
       flexWrap: 'wrap',
       justifyContent: 'space-evenly',

@@ -1,6 +1,6 @@
 import { formatAltitude } from '@windlayer/domain';
-import { useAppSelector } from '@windlayer/state';
-import { AppText, Icon, UnitToggle, useUnits } from '@windlayer/ui';
+import { selectAltitudeUnit, useAppSelector } from '@windlayer/state';
+import { AppText, Icon, UnitToggle } from '@windlayer/ui';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -27,7 +27,7 @@ export const LayerRow = memo(function LayerRow({
   altitudeFt: number;
 }): ReactElement {
   const styles = useStyles();
-  const { altUnit } = useUnits();
+  const altUnit = useAppSelector(selectAltitudeUnit);
   const status = useAppSelector(
     (state) => selectLayerStatus(state, altitudeFt),
     shallowEqual,
