@@ -18,7 +18,7 @@ export function ExportButton({
   return (
     <AppButton
       icon={isBusy ? 'progress-upload' : 'export-variant'}
-      label={isBusy ? `Writing GPX… ${Math.round(progress * 100)}%` : label}
+      label={isBusy ? `GPX ${Math.round(progress * 100)}%` : label}
       aria-busy={isBusy}
       {...buttonProps}
     />

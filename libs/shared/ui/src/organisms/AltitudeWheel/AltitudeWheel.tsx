@@ -107,6 +107,7 @@ export function AltitudeWheel({
             position={position}
             altitudesFt={rowAltitudesFt}
             firstRow={firstRow}
+            isMoving={dragAltitudesFt !== null}
             isPrimary={isPrimary}
           />
           {Object.entries(actions).map(([name, runAction]) => (

@@ -1,7 +1,7 @@
 import { formatAltitude, NO_VALUE } from '@windlayer/domain';
-import { useAppTheme } from '@windlayer/theme';
+import { type TextVariant, useAppTheme } from '@windlayer/theme';
 import { range } from 'd3-array';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import Animated, {
   type SharedValue,
@@ -9,20 +9,41 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { AppText } from '../../atoms/AppText/AppText';
 import { Figure } from '../../atoms/Figure/Figure';
 import { SurfaceContext } from '../../context/surface-context';
 import { useUnits } from '../../context/units-context';
 import { useStyles } from './AltitudeWheel.styles';
 
 /** Rows mounted on each side of the middle one, whatever the length of the list. */
-const OVERSCAN_ROW_COUNT = 4;
+const RESTING_OVERSCAN = 2;
+const MOVING_OVERSCAN = 4;
+
+interface WheelRowProps {
+  row: number;
+  value: string;
+  unit?: string;
+  variant: TextVariant;
+}
+
+const WheelRow = memo(function WheelRow({
+  row,
+  ...figureProps
+}: WheelRowProps): ReactElement {
+  const styles = useStyles();
+  const top = -row * useAppTheme().metrics.controlHeight;
+  return (
+    <View testID="wheel-row" style={[styles.row, { top }]}>
+      <Figure {...figureProps} />
+    </View>
+  );
+});
 
 interface WheelRowsProps {
   position: SharedValue<number>;
   altitudesFt: readonly number[];
   /** The row of altitudesFt[0]. Higher rows are drawn higher. */
   firstRow: number;
+  isMoving: boolean;
   isPrimary: boolean;
 }
 
@@ -31,6 +52,7 @@ export function WheelRows({
   position,
   altitudesFt,
   firstRow,
+  isMoving,
   isPrimary,
 }: WheelRowsProps): ReactElement {
   const styles = useStyles();
@@ -48,38 +70,23 @@ export function WheelRows({
     transform: [{ translateY: position.get() * rowHeight }],
   }));
 
+  const overscan = isMoving ? MOVING_OVERSCAN : RESTING_OVERSCAN;
   const rows = range(
-    middleRow - OVERSCAN_ROW_COUNT,
-    middleRow + OVERSCAN_ROW_COUNT + 1,
-  );
-  const renderRows = (
-    renderValue: (value: string) => ReactElement,
-  ): ReactElement => (
-    <Animated.View style={translation}>
-      {rows.map((row) => {
-        const altitudeFt = altitudesFt[row - firstRow];
-        if (altitudeFt === undefined) return null;
-        return (
-          <View
-            key={row}
-            testID="wheel-row"
-            style={[styles.row, { top: -row * rowHeight }]}
-          >
-            {renderValue(formatAltitude(altitudeFt, altUnit))}
-          </View>
-        );
-      })}
-    </Animated.View>
-  );
-
+    Math.max(middleRow - overscan, firstRow),
+    Math.min(middleRow + overscan + 1, firstRow + altitudesFt.length),
+  ).map((row) => ({
+    row,
+    value: formatAltitude(altitudesFt[row - firstRow]!, altUnit),
+  }));
   const variant = isPrimary ? 'wheelPrimary' : 'wheel';
+
   return (
     <>
-      <View style={styles.middle}>
-        {renderRows((value) => (
-          <AppText variant="wheelNeighbor">{value}</AppText>
+      <Animated.View style={[styles.middle, translation]}>
+        {rows.map((rowProps) => (
+          <WheelRow key={rowProps.row} {...rowProps} variant="wheelNeighbor" />
         ))}
-      </View>
+      </Animated.View>
       <SurfaceContext value={isPrimary ? 'light' : 'sheet'}>
         <View
           style={[
@@ -88,15 +95,19 @@ export function WheelRows({
             isPrimary && styles.primaryWindow,
           ]}
         >
-          {altitudesFt.length === 0 ? (
-            <View style={styles.row}>
-              <Figure variant={variant} value={NO_VALUE} />
-            </View>
-          ) : (
-            renderRows((value) => (
-              <Figure variant={variant} value={value} unit={altUnit} />
-            ))
+          {altitudesFt.length === 0 && (
+            <WheelRow row={0} value={NO_VALUE} variant={variant} />
           )}
+          <Animated.View style={translation}>
+            {rows.map((rowProps) => (
+              <WheelRow
+                key={rowProps.row}
+                {...rowProps}
+                unit={altUnit}
+                variant={variant}
+              />
+            ))}
+          </Animated.View>
         </View>
       </SurfaceContext>
     </>
