@@ -120,6 +120,16 @@ describe('the plot', () => {
     );
   });
 
+  it('forgets the touched bin when a new capture starts', async () => {
+    const app = await renderGraphInFlight('Heading', LEGS);
+    await tapPlotBottomLeft();
+
+    await runAndSettle(() => app.runtime.capture.startCapture());
+    await app.playLegs(...LEGS);
+
+    expect(screen.queryByTestId('bin-readout')).toBeNull();
+  });
+
   it('hides the touched bin on a tap on its close button', async () => {
     await renderGraphInFlight('Heading', LEGS);
     await tapPlotBottomLeft();

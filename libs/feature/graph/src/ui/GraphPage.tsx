@@ -15,8 +15,13 @@ import {
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import type { PlotQuantity } from '../feature/plot/projection';
+import {
+  type BinSelection,
+  useBinSelection,
+} from '../feature/plot/useBinSelection';
 import { useStyles } from './GraphPage.styles';
-import { SteeringLimitsRow } from './limits/SteeringLimitsRow';
+import { BinReadout } from './sheet/BinReadout';
+import { SteeringLimitsRow } from './sheet/SteeringLimitsRow';
 import { WindPlot } from './plot/WindPlot';
 import { LayerTable } from './table/LayerTable';
 
@@ -28,7 +33,12 @@ const VIEWS: Segment<GraphView>[] = [
   { value: 'layers', label: 'Layers' },
 ];
 
-function GraphContent({ view }: { view: GraphView }): ReactElement {
+interface GraphContentProps {
+  view: GraphView;
+  selection: BinSelection;
+}
+
+function GraphContent({ view, selection }: GraphContentProps): ReactElement {
   const hasBins = useAppSelector((state) => selectBinCount(state) > 0);
   const isRunning = useAppSelector(selectIsRunning);
   if (!hasBins) {
@@ -44,7 +54,11 @@ function GraphContent({ view }: { view: GraphView }): ReactElement {
       />
     );
   }
-  return view === 'layers' ? <LayerTable /> : <WindPlot quantity={view} />;
+  return view === 'layers' ? (
+    <LayerTable />
+  ) : (
+    <WindPlot quantity={view} selection={selection} />
+  );
 }
 
 interface GraphPageProps {
@@ -54,16 +68,24 @@ interface GraphPageProps {
 export function GraphPage({ onBack }: GraphPageProps): ReactElement {
   const styles = useStyles();
   const [view, setView] = useState<GraphView>('heading');
+  const selection = useBinSelection();
   return (
     <Screen>
       <Panel style={styles.panel}>
         <ScreenHeader title="Wind profile" backSide="right" onBack={onBack} />
         <View style={styles.card}>
-          <GraphContent view={view} />
+          <GraphContent view={view} selection={selection} />
         </View>
       </Panel>
       <Sheet>
-        <SteeringLimitsRow />
+        {selection.selectedBin && view !== 'layers' ? (
+          <BinReadout
+            bin={selection.selectedBin}
+            onClose={() => selection.selectBin(null)}
+          />
+        ) : (
+          <SteeringLimitsRow />
+        )}
         <SegmentedControl<GraphView>
           label="View"
           segments={VIEWS}

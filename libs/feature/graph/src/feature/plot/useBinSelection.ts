@@ -1,53 +1,32 @@
 import { type AltitudeBin, findNearestBin } from '@windlayer/domain';
-import { selectBinGroups, useAppSelector, useAppStore } from '@windlayer/state';
-import { useMemo, useState } from 'react';
-import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
-import { findBinAtPoint } from './find-bin-at-point';
-import type { Point, Projection } from './projection';
+import {
+  selectBinGroups,
+  selectSession,
+  useAppSelector,
+} from '@windlayer/state';
+import { useCallback, useState } from 'react';
 
-/** A gloved finger rests longer than the default allows. */
-const MAX_TAP_DURATION_MS = 3000;
-const TOUCH_SLOP = 8;
-
-interface BinSelection {
-  /** The latest reading at the touched altitude. */
+export interface BinSelection {
+  /** The latest reading at the touched altitude. A new capture clears it. */
   selectedBin: AltitudeBin | null;
-  gesture: ComposedGesture;
-  clearSelection(): void;
+  selectBin(bin: AltitudeBin | null): void;
 }
 
-/** A tap or a vertical drag selects the nearest bin. A horizontal drag fails both and is left to the pager. */
-export function useBinSelection(projection: Projection): BinSelection {
-  const store = useAppStore();
-  const [selectedFt, setSelectedFt] = useState<number | null>(null);
+export function useBinSelection(): BinSelection {
+  const sessionId = useAppSelector((state) => selectSession(state).id);
+  const [selection, setSelection] = useState<{
+    sessionId: string;
+    altitudeFt: number;
+  } | null>(null);
   const selectedBin = useAppSelector((state) =>
-    selectedFt === null
-      ? null
-      : findNearestBin(selectBinGroups(state), selectedFt),
+    selection?.sessionId === selectSession(state).id
+      ? findNearestBin(selectBinGroups(state), selection.altitudeFt)
+      : null,
   );
-
-  const gesture = useMemo(() => {
-    function selectBinAt(point: Point): void {
-      const groups = selectBinGroups(store.getState());
-      setSelectedFt(
-        findBinAtPoint(groups, projection, point)?.altitudeFt ?? null,
-      );
-    }
-    return Gesture.Race(
-      Gesture.Tap()
-        .withTestId('plot tap')
-        .runOnJS(true)
-        .maxDuration(MAX_TAP_DURATION_MS)
-        .maxDistance(TOUCH_SLOP)
-        .onStart((event) => selectBinAt(event)),
-      Gesture.Pan()
-        .withTestId('plot drag')
-        .runOnJS(true)
-        .activeOffsetY([-TOUCH_SLOP, TOUCH_SLOP])
-        .failOffsetX([-TOUCH_SLOP, TOUCH_SLOP])
-        .onUpdate((event) => selectBinAt(event)),
-    );
-  }, [store, projection]);
-
-  return { selectedBin, gesture, clearSelection: () => setSelectedFt(null) };
+  const selectBin = useCallback(
+    (bin: AltitudeBin | null) =>
+      setSelection(bin && { sessionId, altitudeFt: bin.altitudeFt }),
+    [sessionId],
+  );
+  return { selectedBin, selectBin };
 }

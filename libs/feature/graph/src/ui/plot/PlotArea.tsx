@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { PlotQuantity, Size } from '../../feature/plot/projection';
 import { getAltitudeTicks, getValueTicks } from '../../feature/plot/ticks';
-import { useBinSelection } from '../../feature/plot/useBinSelection';
+import type { BinSelection } from '../../feature/plot/useBinSelection';
+import { usePlotGesture } from '../../feature/plot/usePlotGesture';
 import { useProjection } from '../../feature/plot/useProjection';
-import { BinReadout } from './BinReadout';
 import { AltitudeAxis, ValueAxis } from './PlotAxes';
 import { PlotGrid } from './PlotGrid';
 import { PlotMarkers } from './PlotMarkers';
@@ -26,14 +26,19 @@ interface PlotAreaProps {
   quantity: PlotQuantity;
   /** Of the drawing, without the axes. */
   size: Size;
+  selection: BinSelection;
 }
 
-export function PlotArea({ quantity, size }: PlotAreaProps): ReactElement {
+export function PlotArea({
+  quantity,
+  size,
+  selection,
+}: PlotAreaProps): ReactElement {
   const styles = useStyles();
   const { altUnit, speedUnit } = useUnits();
   const tickSpacing = useAppTheme().typography.unit.fontSize * TICK_SPACING_EM;
   const projection = useProjection(quantity, size);
-  const { selectedBin, gesture, clearSelection } = useBinSelection(projection);
+  const gesture = usePlotGesture(projection, selection.selectBin);
   const altitudeTicks = useMemo(
     () => getAltitudeTicks(projection, altUnit, tickSpacing),
     [projection, altUnit, tickSpacing],
@@ -59,22 +64,14 @@ export function PlotArea({ quantity, size }: PlotAreaProps): ReactElement {
             valueTicks={valueTicks}
           />
           <PlotPoints projection={projection} />
-          <PlotMarkers projection={projection} selectedBin={selectedBin} />
+          <PlotMarkers
+            projection={projection}
+            selectedBin={selection.selectedBin}
+          />
         </View>
       </GestureDetector>
       <AltitudeAxis ticks={altitudeTicks} />
       <ValueAxis quantity={quantity} ticks={valueTicks} />
-      {selectedBin && (
-        <BinReadout
-          bin={selectedBin}
-          edge={
-            projection.getY(selectedBin.altitudeFt) < size.height / 3
-              ? 'bottom'
-              : 'top'
-          }
-          onClose={clearSelection}
-        />
-      )}
     </>
   );
 }

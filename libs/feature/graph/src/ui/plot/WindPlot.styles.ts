@@ -1,6 +1,6 @@
 import { createStyles } from '@windlayer/theme';
 
-export const useStyles = createStyles(({ metrics, palette, typography }) => {
+export const useStyles = createStyles(({ metrics, typography }) => {
   const { fontSize, lineHeight } = typography.unit;
   // The margins around the drawing, which hold the axes.
   const top = lineHeight + metrics.gap;
@@ -46,23 +46,5 @@ export const useStyles = createStyles(({ metrics, palette, typography }) => {
       marginLeft: left - valueLabelWidth / 2,
       textAlign: 'center',
     },
-    readout: {
-      position: 'absolute',
-      right: metrics.gap,
-      left: metrics.gap,
-      zIndex: 2,
-      flexDirection: 'row',
-      alignItems: 'center',
-      padding: metrics.gap,
-      paddingLeft: metrics.gap * 2,
-      borderWidth: 1,
-      borderColor: palette.sheetOutline,
-      borderRadius: metrics.controlRadius,
-      backgroundColor: palette.sheet,
-    },
-    readoutAtTop: { top: metrics.gap },
-    readoutAtBottom: { bottom: bottom + metrics.gap * 2 },
-    readoutText: { flex: 1 },
-    readoutFigures: { flexDirection: 'row', justifyContent: 'space-between' },
   };
 });

@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { PlotQuantity } from '../../feature/plot/projection';
+import type { BinSelection } from '../../feature/plot/useBinSelection';
 import { useMeasuredSize } from '../../feature/useMeasuredSize';
 import { PlotArea } from './PlotArea';
 import { PlotLegend } from './PlotLegend';
 import { useStyles } from './WindPlot.styles';
 
-export function WindPlot({
-  quantity,
-}: {
+interface WindPlotProps {
   quantity: PlotQuantity;
-}): ReactElement {
+  selection: BinSelection;
+}
+
+export function WindPlot({ quantity, selection }: WindPlotProps): ReactElement {
   const styles = useStyles();
   const [size, handleLayout] = useMeasuredSize();
   return (
@@ -21,7 +23,9 @@ export function WindPlot({
           onLayout={handleLayout}
           style={styles.drawing}
         />
-        {size && <PlotArea quantity={quantity} size={size} />}
+        {size && (
+          <PlotArea quantity={quantity} size={size} selection={selection} />
+        )}
       </View>
       <PlotLegend />
     </>

@@ -3,7 +3,7 @@ import { AltitudeFigure, AppText, Figure, Icon, InfoCard } from '@windlayer/ui';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReadingAge } from '../../feature/useReadingAge';
-import { useStyles } from './SteeringLimitsRow.styles';
+import { useStyles } from './sheet-cards.styles';
 
 interface LimitCardProps {
   label: string;

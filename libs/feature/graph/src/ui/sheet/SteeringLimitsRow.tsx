@@ -7,7 +7,7 @@ import { AppText, InfoCard } from '@windlayer/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LimitCard } from './LimitCard';
-import { useStyles } from './SteeringLimitsRow.styles';
+import { useStyles } from './sheet-cards.styles';
 
 interface LimitsMessageProps {
   title: string;
