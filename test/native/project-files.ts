@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
-export const WORKSPACE_ROOT = resolve(__dirname, '../..');
+const WORKSPACE_ROOT = resolve(__dirname, '../..');
 export const NODE_MODULES = join(WORKSPACE_ROOT, 'node_modules');
 export const APP_ROOT = join(WORKSPACE_ROOT, 'apps/windlayer');
 

@@ -5,7 +5,7 @@ import { pressControl, runAndSettle, swipePager } from './render-app';
 export const CONTENT_SIZE = { width: 300, height: 480 };
 
 /** Selects 'Heading', 'Speed' or 'Layers' on Graph, and lays it out. */
-export async function selectGraphView(name) {
+async function selectGraphView(name) {
   await pressControl(name, 'radio');
   const frame = screen.getByTestId(
     name === 'Layers' ? 'table-frame' : 'plot-frame',

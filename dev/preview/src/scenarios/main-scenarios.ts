@@ -1,18 +1,13 @@
 import { getDestination } from '@windlayer/domain';
 import type { LocationStatus } from '@windlayer/platform';
-import { FixScript, type Leg, playFix } from '@windlayer/stand-ins';
+import { FixScript, playFix } from '@windlayer/stand-ins';
 import {
   IN_FLIGHT,
   playFlight,
+  playLegs,
   type Scenario,
   type ScenarioContext,
 } from './scenario';
-
-function playLegs({ services, runtime }: ScenarioContext, legs: Leg[]): void {
-  const script = new FixScript(() => services.clock.now());
-  runtime.capture.startCapture();
-  for (const leg of legs) playFix(services, script.createFix(leg));
-}
 
 function createAccessScenario(status: LocationStatus): Scenario {
   return {

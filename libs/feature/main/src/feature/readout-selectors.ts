@@ -1,5 +1,6 @@
 import {
   averageBins,
+  findLayer,
   getBandBins,
   getLayerAltitudeFt,
   getNewestAgeMs,
@@ -14,15 +15,10 @@ import {
   selectLayers,
   selectReferenceTime,
 } from '@windlayer/state';
-import { bisector } from 'd3-array';
 import { shallowEqual } from 'react-redux';
 
 /** From this difference on, the band's average no longer describes the latest wind. */
 const MIN_REPORTED_SHIFT_DEG = 10;
-
-const layerBisector = bisector(
-  (layer: { altitudeFt: number }) => layer.altitudeFt,
-);
 
 export const selectCentreFt = (state: AppState): number =>
   state.settings.centreFt;
@@ -52,13 +48,8 @@ export const selectBandAgeMs = createAppSelector(
 export const selectShiftedHeadingDeg = createAppSelector(
   [selectBandAverage, selectLayers, selectCentreFt, selectAltitudeUnit],
   (average, layers, centreFt, unit) => {
-    const altitudeFt = getLayerAltitudeFt(centreFt, unit);
-    const layer = layers[layerBisector.left(layers, altitudeFt)];
-    if (
-      !average ||
-      layer?.altitudeFt !== altitudeFt ||
-      layer.speedMps < MIN_MOVING_SPEED_MPS
-    )
+    const layer = findLayer(layers, getLayerAltitudeFt(centreFt, unit));
+    if (!average || !layer || layer.speedMps < MIN_MOVING_SPEED_MPS)
       return null;
     const shiftDeg = Math.abs(getTurnDeg(average.headingDeg, layer.headingDeg));
     return shiftDeg >= MIN_REPORTED_SHIFT_DEG

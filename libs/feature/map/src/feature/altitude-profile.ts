@@ -4,8 +4,8 @@ import {
   convertToFeet,
   type TrackPoint,
 } from '@windlayer/domain';
+import type { Size } from '@windlayer/ui';
 import { scaleLinear } from 'd3-scale';
-import type { Size } from './camera';
 import { formatPathData } from './svg-path';
 
 /** A level flight is not magnified into its GPS noise. */

@@ -5,11 +5,7 @@ import {
   type MapCamera,
   type Position,
 } from '@windlayer/domain';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@windlayer/ui';
 
 export const MIN_ZOOM = 3;
 export const MAX_ZOOM = 18;

@@ -4,8 +4,8 @@ import {
   type ScreenOffset,
   type SpeedUnit,
 } from '@windlayer/domain';
+import type { Size } from '@windlayer/ui';
 import { range } from 'd3-array';
-import type { Size } from './camera';
 
 /** The shortest round distance, 1, 2 or 5 × 10^n km or NM, of at least `minStepM`. */
 export function getRingStepM(minStepM: number, unit: SpeedUnit): number {

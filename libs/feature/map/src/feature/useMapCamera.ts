@@ -1,12 +1,8 @@
 import type { MapCamera } from '@windlayer/domain';
 import { selectSession, selectTarget, useAppSelector } from '@windlayer/state';
+import type { Size } from '@windlayer/ui';
 import { useMemo, useState } from 'react';
-import {
-  clampZoom,
-  getFittingCamera,
-  getFollowZoom,
-  type Size,
-} from './camera';
+import { clampZoom, getFittingCamera, getFollowZoom } from './camera';
 import { selectFinishedTrack, selectLastPosition } from './map-selectors';
 import { useStableCallback } from './useStableCallback';
 

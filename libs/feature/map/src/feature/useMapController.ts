@@ -5,8 +5,8 @@ import {
   useIsVisible,
   useRuntime,
 } from '@windlayer/state';
+import type { Size } from '@windlayer/ui';
 import { useLayoutEffect } from 'react';
-import type { Size } from './camera';
 import { type MapCameraController, useMapCamera } from './useMapCamera';
 import { useStableCallback } from './useStableCallback';
 

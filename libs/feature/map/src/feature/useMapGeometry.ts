@@ -13,7 +13,7 @@ import {
   selectTarget,
   useAppSelector,
 } from '@windlayer/state';
-import type { Size } from './camera';
+import type { Size } from '@windlayer/ui';
 import {
   selectLastPosition,
   selectTrackHistory,

@@ -1,12 +1,11 @@
 import type { TrackMapView } from '@windlayer/platform';
-import { EmptyState, Screen } from '@windlayer/ui';
+import { EmptyState, Screen, useMeasuredSize } from '@windlayer/ui';
 import { selectIsRunning, useAppSelector } from '@windlayer/state';
 import { useAppTheme } from '@windlayer/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMapController } from '../feature/useMapController';
-import { useMeasuredSize } from '../feature/useMeasuredSize';
 import { CameraButtons } from './canvas/CameraButtons';
 import { CentreMark } from './canvas/CentreMark';
 import { MapCanvas } from './canvas/MapCanvas';

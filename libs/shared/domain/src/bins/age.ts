@@ -2,7 +2,7 @@
 export const STALE_AGE_MS = 15 * 60_000;
 
 /** The age of a reading stamped after the reference time: the clock was set back. */
-export const FUTURE_READING_AGE_MS = 60 * 60_000;
+const FUTURE_READING_AGE_MS = 60 * 60_000;
 
 export function getAgeMs(capturedAt: number, referenceTime: number): number {
   return capturedAt > referenceTime

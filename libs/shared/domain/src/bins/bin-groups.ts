@@ -57,7 +57,7 @@ export function upsertBin(groups: BinGroups, bin: AltitudeBin): BinGroups {
 }
 
 /** The groups that can hold a bin with lowerFt <= altitude <= upperFt. */
-export function getGroupsInRange(
+function getGroupsInRange(
   groups: BinGroups,
   lowerFt: number,
   upperFt: number,

@@ -1,4 +1,3 @@
-import { bisector } from 'd3-array';
 import {
   BIN_GROUP_HEIGHT_FT,
   type BinGroups,
@@ -6,7 +5,7 @@ import {
 } from '../bins/bin-groups';
 import type { AltitudeUnit } from '../units/units';
 import { getChangedGroups } from './changed-groups';
-import type { Layer } from './layer';
+import { findLayer, type Layer, layerBisector } from './layer';
 import { getGridAltitudeFt, getGridFloorFt, getGridIndex } from './layer-grid';
 import { computeLayerReading, type LayerReading } from './layer-reading';
 import { estimateLayerWind, WIND_RADIUS_STEPS } from './layer-wind';
@@ -29,8 +28,6 @@ interface LayerCache {
   readings: Map<number, LayerReading>;
   layers: readonly Layer[];
 }
-
-const layerBisector = bisector((layer: Layer) => layer.altitudeFt);
 
 function createCache(unit: AltitudeUnit): LayerCache {
   return {
@@ -103,8 +100,7 @@ function updateLayers(
       speedMps,
       capturedAt: reading.capturedAt,
     };
-    const previous =
-      previousLayers[layerBisector.left(previousLayers, altitudeFt)];
+    const previous = findLayer(previousLayers, altitudeFt);
     nextLayers.push(
       previous && areLayersEqual(previous, layer) ? previous : layer,
     );

@@ -1,3 +1,4 @@
+import { bisector } from 'd3-array';
 import { getAgeMs, isStale } from '../bins/age';
 import { MIN_MOVING_SPEED_MPS } from '../capture/sample';
 import type { Velocity } from '../geometry/velocity';
@@ -31,4 +32,15 @@ export function getFreshLayers(
   return layers.filter(
     (layer) => !isStale(getAgeMs(layer.capturedAt, referenceTime)),
   );
+}
+
+export const layerBisector = bisector((layer: Layer) => layer.altitudeFt);
+
+/** The layer at the grid altitude `altitudeFt` in the ascending `layers`. */
+export function findLayer(
+  layers: readonly Layer[],
+  altitudeFt: number,
+): Layer | null {
+  const layer = layers[layerBisector.left(layers, altitudeFt)];
+  return layer?.altitudeFt === altitudeFt ? layer : null;
 }

@@ -1,13 +1,9 @@
 import type { Velocity } from '@windlayer/domain';
+import type { Size } from '@windlayer/ui';
 import type { AxisRange } from './axis-ranges';
 
 /** What the horizontal axis shows. */
 export type PlotQuantity = 'heading' | 'speed';
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface Point {
   x: number;

@@ -3,6 +3,7 @@ import {
   selectBinGroups,
   useAppSelector,
 } from '@windlayer/state';
+import type { Size } from '@windlayer/ui';
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { selectBalloonAltitudeFt } from '../balloon-selectors';
@@ -15,7 +16,6 @@ import {
   createProjection,
   type PlotQuantity,
   type Projection,
-  type Size,
 } from './projection';
 
 const selectAltitudeRange = createAppSelector(

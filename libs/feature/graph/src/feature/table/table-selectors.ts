@@ -1,4 +1,5 @@
 import {
+  findLayer,
   formatAge,
   formatSpeed,
   getAgeMs,
@@ -6,6 +7,7 @@ import {
   isStale,
   isWithinBounds,
   type Layer,
+  layerBisector,
   MIN_MOVING_SPEED_MPS,
   NO_VALUE,
 } from '@windlayer/domain';
@@ -19,7 +21,7 @@ import {
   selectSpeedUnit,
   selectTargetGuidance,
 } from '@windlayer/state';
-import { bisector, max } from 'd3-array';
+import { max } from 'd3-array';
 import {
   selectBalloonLayerFt,
   selectBalloonVelocity,
@@ -29,12 +31,8 @@ import { listTableRows } from './table-rows';
 // The list depends only on which layers exist, and each row selects its own
 // rounded values. A fix therefore renders only the rows whose text changes.
 
-const layerBisector = bisector((layer: Layer) => layer.altitudeFt);
-
 function selectLayerAt(state: AppState, altitudeFt: number): Layer | null {
-  const layers = selectLayers(state);
-  const layer = layers[layerBisector.left(layers, altitudeFt)];
-  return layer?.altitudeFt === altitudeFt ? layer : null;
+  return findLayer(selectLayers(state), altitudeFt);
 }
 
 /** A calm balloon records nothing, so its own layer can lack a reading. */

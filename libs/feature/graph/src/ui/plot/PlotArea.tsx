@@ -1,9 +1,9 @@
 import { useAppTheme } from '@windlayer/theme';
-import { useUnits } from '@windlayer/ui';
+import { useUnits, type Size } from '@windlayer/ui';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import type { PlotQuantity, Size } from '../../feature/plot/projection';
+import type { PlotQuantity } from '../../feature/plot/projection';
 import { getAltitudeTicks, getValueTicks } from '../../feature/plot/ticks';
 import type { BinSelection } from '../../feature/plot/useBinSelection';
 import { usePlotGesture } from '../../feature/plot/usePlotGesture';

@@ -1,7 +1,7 @@
+import type { Size } from '@windlayer/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
-import type { Size } from '../../feature/plot/projection';
 
 interface PlotCanvasProps {
   size: Size;

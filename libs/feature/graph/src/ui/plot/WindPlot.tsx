@@ -1,8 +1,8 @@
+import { useMeasuredSize } from '@windlayer/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { PlotQuantity } from '../../feature/plot/projection';
 import type { BinSelection } from '../../feature/plot/useBinSelection';
-import { useMeasuredSize } from '../../feature/useMeasuredSize';
 import { PlotArea } from './PlotArea';
 import { PlotLegend } from './PlotLegend';
 import { useStyles } from './WindPlot.styles';
@@ -23,7 +23,7 @@ export function WindPlot({ quantity, selection }: WindPlotProps): ReactElement {
           onLayout={handleLayout}
           style={styles.drawing}
         />
-        {size && (
+        {size.height > 0 && (
           <PlotArea quantity={quantity} size={size} selection={selection} />
         )}
       </View>

@@ -1,9 +1,9 @@
 import { useAppTheme } from '@windlayer/theme';
+import { useMeasuredSize } from '@windlayer/ui';
 import type { ReactElement } from 'react';
 import { FlatList, type ListRenderItemInfo, View } from 'react-native';
 import type { TableRow } from '../../feature/table/table-rows';
 import { useLayerList } from '../../feature/table/useLayerList';
-import { useMeasuredSize } from '../../feature/useMeasuredSize';
 import { LayerRow } from './LayerRow';
 import { useStyles } from './LayerTable.styles';
 import { NoteRow } from './NoteRow';
@@ -54,7 +54,7 @@ export function LayerTable(): ReactElement {
     <>
       <TableHeader />
       <View testID="table-frame" onLayout={handleLayout} style={styles.body}>
-        {size && <LayerList height={size.height} />}
+        {size.height > 0 && <LayerList height={size.height} />}
       </View>
     </>
   );

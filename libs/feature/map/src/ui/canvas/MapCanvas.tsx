@@ -1,10 +1,10 @@
 import type { TrackMapView } from '@windlayer/platform';
 import { useAppSelector } from '@windlayer/state';
 import { useAppTheme } from '@windlayer/theme';
+import type { Size } from '@windlayer/ui';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Size } from '../../feature/camera';
 import { selectMapStyle } from '../../feature/map-selectors';
 import { useMapGeometry } from '../../feature/useMapGeometry';
 import type { MapGestureProps } from '../../feature/useMapGestures';

@@ -1,12 +1,11 @@
 import { formatInteger, type TrackPoint } from '@windlayer/domain';
 import { useAppTheme } from '@windlayer/theme';
-import { AppText, UnitToggle, useUnits } from '@windlayer/ui';
+import { AppText, UnitToggle, useUnits, useMeasuredSize } from '@windlayer/ui';
 import { format } from 'date-fns/format';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { getAltitudeProfile } from '../../feature/altitude-profile';
-import { useMeasuredSize } from '../../feature/useMeasuredSize';
 import { useStyles } from './AltitudePlot.styles';
 
 interface AltitudePlotProps {

@@ -5,10 +5,10 @@ import {
   type Position,
 } from '@windlayer/domain';
 import type { MapOverlay } from '@windlayer/platform';
+import type { Size } from '@windlayer/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import type { Size } from '../../feature/camera';
 import { formatPathData } from '../../feature/svg-path';
 import { LinePath } from './LinePath';
 import { OVERSCAN, useStyles } from './OverlayDrawing.styles';

@@ -1,9 +1,8 @@
 import type { ScreenOffset } from '@windlayer/domain';
 import { useAppTheme } from '@windlayer/theme';
-import { useUnits } from '@windlayer/ui';
+import { useUnits, type Size } from '@windlayer/ui';
 import { Fragment, memo, type ReactElement } from 'react';
 import { Circle, G, Text } from 'react-native-svg';
-import type { Size } from '../../feature/camera';
 import {
   formatRingDistance,
   getRingLabelOffset,

@@ -1,10 +1,10 @@
 import type { Position } from '@windlayer/domain';
 import type { MapOverlay } from '@windlayer/platform';
+import type { Size } from '@windlayer/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import type { Size } from '../../feature/camera';
 import {
   type MapGestureProps,
   useMapGestures,

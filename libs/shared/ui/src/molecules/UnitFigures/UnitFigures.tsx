@@ -24,6 +24,7 @@ function UnitFigure({
       quantity={quantity}
       label={`${figureProps.value} ${figureProps.unit}`}
       variant={variant}
+      style={{ alignItems: 'center' }}
     >
       <Figure variant={variant} {...figureProps} />
     </UnitToggle>
