@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getDestination } from '@windlayer/domain';
+import { AccessibilityInfo } from 'react-native';
 import {
   getInfoField,
   getNowStrip,
@@ -159,4 +160,41 @@ it('shows the best layer and the bearing of a target', async () => {
 
   expect(screen.getByText('Best 1,000 ft')).toBeOnTheScreen();
   expect(screen.getByLabelText('Target bearing 333°')).toBeOnTheScreen();
+});
+
+describe('the dial', () => {
+  const queryMark = (testId) =>
+    screen.queryByTestId(testId, { includeHiddenElements: true });
+
+  it('shades the sector between the steering limits', async () => {
+    await renderSeededApp(WINDS_ACROSS_NORTH);
+    // From 330° to 25° on a circle of radius 100, with y pointing down.
+    expect(queryMark('dial-fresh-sector').props.d).toMatch(
+      /^M0 0L-50.0 -86.6A.* 42.3 -90.6Z$/,
+    );
+  });
+
+  it('keeps only the faint sector once every layer is old', async () => {
+    const app = await renderSeededApp(WINDS_ACROSS_NORTH);
+    await app.advanceClock(16 * MINUTE_MS);
+    expect(queryMark('dial-sector')).not.toBeNull();
+    expect(queryMark('dial-fresh-sector')).toBeNull();
+  });
+
+  it('marks a target', async () => {
+    const app = await renderRunningApp();
+    await app.playLegs(...WINDS_ACROSS_NORTH);
+    await runAndSettle(() =>
+      app.runtime.capture.setTarget({ lat: 47.2, lon: 15.2 }),
+    );
+    expect(queryMark('dial-target')).not.toBeNull();
+  });
+});
+
+it('tells a screen reader the result of a query', async () => {
+  await renderSeededApp([EAST_AT_1000_FT]);
+  await pressControl('Speed+');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Highest speed: 1,000 ft, 90°, 18.0 km/h',
+  );
 });

@@ -58,6 +58,13 @@ describe('the Start confirmation', () => {
     expect(screen.queryByText('Continue this flight')).toBeNull();
   });
 
+  it('withdraws the offer to continue while it is open', async () => {
+    const app = await renderSeededApp(createClimb(3));
+    await pressControl('START');
+    await app.advanceClock(31 * MINUTE_MS);
+    expect(screen.queryByText('Continue this flight')).toBeNull();
+  });
+
   it('exports the flight and stays open', async () => {
     const { phone } = await renderSeededApp(createClimb(3));
     await pressControl('START');

@@ -257,3 +257,11 @@ describe('the summary', () => {
     expect(screen.getByLabelText('Duration 0:00:40')).toBeOnTheScreen();
   });
 });
+
+it('says that there is no location while it is switched off', async () => {
+  const { phone } = await renderMapInFlight([EAST]);
+  await runAndSettle(() =>
+    phone.locationSource.setAccess({ status: 'servicesOff' }),
+  );
+  expect(screen.getByText('No location')).toBeOnTheScreen();
+});

@@ -29,6 +29,18 @@ describe('navigation', () => {
     },
   );
 
+  it('returns from the map to the Resume banner after a suspension', async () => {
+    const app = await renderRunningApp();
+    await pressControl('BG-OFF', 'switch');
+    await pressControl('Map');
+    await app.setAppState('background');
+    await app.advanceClock(30 * 60_000);
+    await app.setAppState('active');
+    expect(
+      screen.getByRole('button', { name: /Resume capture/ }),
+    ).toBeOnTheScreen();
+  });
+
   it("returns from the map to Main on Android's back button", async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderSeededApp([]);
@@ -88,7 +100,7 @@ describe('the launch', () => {
     });
   });
 
-  it('can be retried once the disk has room', async () => {
+  it('can be retried once the disk has free space', async () => {
     const phone = await createPhone();
     phone.sqlDriver.setDiskFull(true);
     await renderApp(phone);

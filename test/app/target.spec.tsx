@@ -124,7 +124,7 @@ describe('the target card', () => {
 
   it('suggests no layer for a target that is passed', async () => {
     await renderWithTarget(240);
-    expect(screen.getByText('Target passed')).toBeOnTheScreen();
+    expect(screen.getByText('Target passed or upwind')).toBeOnTheScreen();
     expect(screen.queryByText('Best wind at')).toBeNull();
   });
 

@@ -11,7 +11,7 @@ import {
 import { createTemporaryDirectory } from './temporary-directory';
 
 describe('a full disk', () => {
-  it('loses no fix when SQLite runs out of pages and later has room', async () => {
+  it('loses no fix when SQLite runs out of pages and later has free space', async () => {
     const phone = createPhoneOnDisk(createTemporaryDirectory());
     const app = await launchApp(phone);
     const [connection] = phone.sqlDriver.connections;

@@ -6,7 +6,9 @@ import {
 } from '@windlayer/state';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { Portal } from 'react-native-paper';
 import { RootNavigator } from './navigation/RootNavigator';
+import { LandingPrompt } from './notices/LandingPrompt';
 import { NoticePresenter } from './notices/NoticePresenter';
 import { ThemeProvider } from './providers/ThemeProvider';
 import { RenderFailureScreen } from './recovery/RecoveryScreens';
@@ -28,9 +30,13 @@ export function AppContent({
   return (
     <ForegroundGate>
       <ThemeProvider preference={themePreference} services={services}>
-        <ErrorBoundary FallbackComponent={RenderFailureScreen}>
-          <RootNavigator services={services} />
-        </ErrorBoundary>
+        {/* The screens' dialogs get their own host, so that a toast lies above them. */}
+        <Portal.Host>
+          <ErrorBoundary FallbackComponent={RenderFailureScreen}>
+            <RootNavigator services={services} />
+          </ErrorBoundary>
+          <LandingPrompt />
+        </Portal.Host>
         <NoticePresenter />
       </ThemeProvider>
     </ForegroundGate>

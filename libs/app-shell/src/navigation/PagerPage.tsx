@@ -17,11 +17,11 @@ export function PagerPage({
   isCurrent,
   children,
 }: PagerPageProps): ReactElement {
-  const [wasVisited, setWasVisited] = useState(isVisible);
-  if (isVisible && !wasVisited) setWasVisited(true);
+  const [isMounted, setIsMounted] = useState(isVisible);
+  if (isVisible && !isMounted) setIsMounted(true);
   return (
     <Screen aria-hidden={!isCurrent}>
-      {wasVisited && (
+      {isMounted && (
         <VisibilityGate isVisible={isVisible}>
           <UnitsProvider>{children}</UnitsProvider>
         </VisibilityGate>

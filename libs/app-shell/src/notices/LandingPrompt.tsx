@@ -9,14 +9,12 @@ import { AppButton, MessageBar } from '@windlayer/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStyles } from './LandingPrompt.styles';
+import { useMessageBarOffset } from './useMessageBarOffset';
 
 /** It never stops capture by itself: a becalmed balloon looks the same as a landed one. */
-export function LandingPrompt({
-  bottomOffset,
-}: {
-  bottomOffset: number;
-}): ReactElement | null {
+export function LandingPrompt(): ReactElement | null {
   const styles = useStyles();
+  const bottomOffset = useMessageBarOffset();
   const dispatch = useAppDispatch();
   const { capture } = useRuntime();
   const isDue = useAppSelector((state) =>

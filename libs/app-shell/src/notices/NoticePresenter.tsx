@@ -5,13 +5,11 @@ import {
   useIsVisible,
   useRuntime,
 } from '@windlayer/state';
-import { useAppTheme } from '@windlayer/theme';
 import { AppButton, AppDialog, MessageBar } from '@windlayer/ui';
 import { type ReactElement, useEffect } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { LandingPrompt } from './LandingPrompt';
 import { getNoticeContent, type NoticeContent } from './notice-content';
+import { useMessageBarOffset } from './useMessageBarOffset';
 
 const TOAST_DURATION_MS = 7000;
 
@@ -44,10 +42,7 @@ const TOAST_CONFIG: ToastConfig = {
 export function NoticePresenter(): ReactElement {
   const dispatch = useAppDispatch();
   const isVisible = useIsVisible();
-  const bottomOffset = Math.max(
-    useSafeAreaInsets().bottom,
-    useAppTheme().metrics.gap,
-  );
+  const bottomOffset = useMessageBarOffset();
   const toastNotice = useAppSelector(({ notices }) =>
     notices.find((notice) => !getNoticeContent(notice).isDialog),
   );
@@ -86,7 +81,6 @@ export function NoticePresenter(): ReactElement {
           <AppButton label="OK" fill="selected" onPress={dismissDialog} />
         </AppDialog>
       )}
-      <LandingPrompt bottomOffset={bottomOffset} />
       <Toast
         config={TOAST_CONFIG}
         position="bottom"

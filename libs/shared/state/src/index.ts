@@ -1,4 +1,5 @@
 export * from './react/hooks';
+export * from './react/useReadingAge';
 export * from './react/VisibilityGate';
 export * from './runtime/launch-runtime';
 export * from './selectors/basic-selectors';

@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 /** One family name per weight: Android does not pick a bundled font's weight. */
 export const FONT_FAMILIES = {
@@ -72,6 +72,17 @@ export type Typography = Record<
   TextStyle & { fontFamily: string; fontSize: number; lineHeight: number }
 >;
 
+/** Jost's ascent plus descent, in em. */
+const NATURAL_LINE_HEIGHT = 1.445;
+
+/** Android centres glyphs in a line shorter than the natural one. iOS takes it all off the top. */
+function getCentringStyle(fontSize: number, lineHeight: number): TextStyle {
+  const translateY = (NATURAL_LINE_HEIGHT * fontSize - lineHeight) / 2;
+  return Platform.OS === 'ios' && translateY > 0
+    ? { transform: [{ translateY }] }
+    : {};
+}
+
 /** The sizes include the system's text size, so that layouts can read them. */
 export function createTypography(
   fontScale: number,
@@ -80,12 +91,15 @@ export function createTypography(
   const entries = Object.entries<VariantDefinition>(VARIANTS).map(
     ([variant, definition]) => {
       const scale = Math.min(fontScale, definition.maxScale) * screenScale;
+      const fontSize = Math.round(definition.size * scale);
+      const lineHeight = Math.round(definition.lineHeight * scale);
       const style: TextStyle = {
         fontFamily: FONT_FAMILIES[definition.weight],
-        fontSize: Math.round(definition.size * scale),
-        lineHeight: Math.round(definition.lineHeight * scale),
+        fontSize,
+        lineHeight,
         fontVariant: ['tabular-nums'],
         includeFontPadding: false,
+        ...getCentringStyle(fontSize, lineHeight),
         ...definition.style,
       };
       return [variant, style];

@@ -5,6 +5,7 @@ export * from './atoms/Icon/Icon';
 export * from './atoms/UnitToggle/UnitToggle';
 export * from './context/surface-context';
 export * from './context/units-context';
+export * from './hooks/useAnnouncement';
 export * from './hooks/useMeasuredSize';
 export * from './molecules/AppDialog/AppDialog';
 export * from './molecules/EmptyState/EmptyState';

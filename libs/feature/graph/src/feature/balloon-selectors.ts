@@ -1,9 +1,4 @@
-import {
-  convertToFeet,
-  getCurrentVelocity,
-  getLayerAltitudeFt,
-  type Velocity,
-} from '@windlayer/domain';
+import { convertToFeet, getLayerAltitudeFt } from '@windlayer/domain';
 import {
   type AppState,
   selectAltitudeUnit,
@@ -22,8 +17,4 @@ export function selectBalloonLayerFt(state: AppState): number | null {
   return altitudeFt === null
     ? null
     : getLayerAltitudeFt(altitudeFt, selectAltitudeUnit(state));
-}
-
-export function selectBalloonVelocity(state: AppState): Velocity | null {
-  return getCurrentVelocity(selectSample(state));
 }

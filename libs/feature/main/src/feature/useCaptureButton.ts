@@ -1,17 +1,14 @@
-import { canContinueSession } from '@windlayer/domain';
 import {
   selectBinCount,
   selectIsRunning,
   selectLocationStatus,
-  selectSession,
   useAppSelector,
   useAppStore,
   useRuntime,
 } from '@windlayer/state';
 import { useState } from 'react';
 
-type CaptureDialog =
-  { kind: 'stop' } | { kind: 'start'; binCount: number; canContinue: boolean };
+type CaptureDialog = { kind: 'stop' } | { kind: 'start'; binCount: number };
 
 interface CaptureButtonController {
   isRunning: boolean;
@@ -22,7 +19,7 @@ interface CaptureButtonController {
 }
 
 export function useCaptureButton(): CaptureButtonController {
-  const { capture, clock } = useRuntime();
+  const { capture } = useRuntime();
   const store = useAppStore();
   const isRunning = useAppSelector(selectIsRunning);
   const hasLocation = useAppSelector(selectLocationStatus) === 'granted';
@@ -33,14 +30,12 @@ export function useCaptureButton(): CaptureButtonController {
 
   function handlePress(): void {
     const binCount = selectBinCount(store.getState());
-    const session = selectSession(store.getState());
     if (isRunning) setDialog({ kind: 'stop' });
     else if (binCount === 0) capture.startCapture();
     else
       setDialog({
         kind: 'start',
         binCount,
-        canContinue: canContinueSession(session, clock.now()),
       });
   }
 

@@ -6,7 +6,7 @@ import { Footer } from './BottomRow/Footer';
 import { Dial } from './Dial/Dial';
 import { useStyles } from './MainPage.styles';
 import { BandRow } from './Pickers/BandRow';
-import { WheelRow } from './Pickers/WheelRow';
+import { AltitudePickers } from './Pickers/AltitudePickers';
 import { InfoField } from './Queries/InfoField';
 import { QueryButtons } from './Queries/QueryButtons';
 import { Readout } from './Readout/Readout';
@@ -27,7 +27,7 @@ export function MainPage(navigationProps: BottomRowProps): ReactElement {
         <StatusSlot />
       </Panel>
       <Sheet>
-        <WheelRow />
+        <AltitudePickers />
         <BandRow />
         <QueryButtons />
         <InfoField />

@@ -1,15 +1,15 @@
 import {
-  getCurrentVelocity,
   type MapStyle,
   type Position,
+  SIGNAL_LABELS,
   type TrackPoint,
-  type Velocity,
 } from '@windlayer/domain';
 import {
   type AppState,
   createAppSelector,
   selectHasTrack,
   selectIsRunning,
+  selectLocationStatus,
   selectSample,
   selectTrackSummary,
 } from '@windlayer/state';
@@ -52,12 +52,9 @@ export const selectLastPosition = createAppSelector(
     sample ?? (summary && { lat: summary.lastLat, lon: summary.lastLon }),
 );
 
-export const selectVelocity = (state: AppState): Velocity | null =>
-  getCurrentVelocity(selectSample(state));
-
 /** Why a running capture has no position, or `null` if it has one. */
 export function selectSignalProblem(state: AppState): string | null {
   if (!selectIsRunning(state) || selectSample(state)) return null;
-  const labels = { none: 'No GPS', weak: 'Weak GPS', good: 'Waiting for GPS' };
-  return labels[state.live.signal];
+  if (selectLocationStatus(state) !== 'granted') return 'No location';
+  return SIGNAL_LABELS[state.live.signal];
 }

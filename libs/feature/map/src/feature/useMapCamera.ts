@@ -10,7 +10,7 @@ import { useStableCallback } from './useStableCallback';
 const ZOOM_TOLERANCE = 0.01;
 
 interface CameraChoice {
-  /** The flight and its state. A choice lapses when either changes. */
+  /** The flight and its state. A choice is reset when either changes. */
   sessionKey: string;
   /** Where the pilot has moved the map. It replaces the automatic camera. */
   manualCamera?: MapCamera;

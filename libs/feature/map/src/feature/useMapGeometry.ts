@@ -11,6 +11,7 @@ import {
   selectSample,
   selectSector,
   selectTarget,
+  selectVelocity,
   useAppSelector,
 } from '@windlayer/state';
 import type { Size } from '@windlayer/ui';
@@ -18,7 +19,6 @@ import {
   selectLastPosition,
   selectTrackHistory,
   selectTrackTail,
-  selectVelocity,
 } from './map-selectors';
 import { getCourseLine, getSectorOutline } from './steering-geometry';
 

@@ -6,6 +6,7 @@ import {
   GridAltitudeWheel,
   Icon,
   UnitsContext,
+  useAnnouncement,
   useUnits,
 } from '@windlayer/ui';
 import type { ReactElement } from 'react';
@@ -39,6 +40,7 @@ export function DefaultBoundsDialog({
   const units = useUnits();
   const { bounds, refusedBound, tryChangeBound } =
     useBoundsDraft(initialBounds);
+  useAnnouncement(refusedBound && REFUSAL_REASONS[refusedBound]);
   return (
     <AppDialog
       icon="arrow-expand-vertical"
@@ -62,7 +64,7 @@ export function DefaultBoundsDialog({
           ))}
         </SettingsRow>
       </UnitsContext>
-      <View aria-live="assertive" style={styles.reason}>
+      <View style={styles.reason}>
         {refusedBound && (
           <>
             <Icon name="alert-circle-outline" size={18} color="caution" />

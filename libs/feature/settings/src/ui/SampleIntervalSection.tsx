@@ -24,7 +24,7 @@ export function SampleIntervalSection(): ReactElement {
           onPress={() => setIntervalS(intervalS - 1)}
           style={styles.rowButton}
         />
-        <InfoCard aria-live="polite" style={styles.value}>
+        <InfoCard accessible aria-live="polite" style={styles.value}>
           <Figure variant="figureSmall" value={String(intervalS)} unit="s" />
         </InfoCard>
         <AppButton

@@ -1,13 +1,15 @@
-import type {
-  AltitudeUnit,
-  BinGroups,
-  Bounds,
-  Position,
-  Sample,
-  Session,
-  Settings,
-  SpeedUnit,
-  TrackSummary,
+import {
+  getCurrentVelocity,
+  type AltitudeUnit,
+  type BinGroups,
+  type Bounds,
+  type Position,
+  type Sample,
+  type Session,
+  type Settings,
+  type SpeedUnit,
+  type TrackSummary,
+  type Velocity,
 } from '@windlayer/domain';
 import type { LocationStatus } from '@windlayer/platform';
 import type { AppState } from '../store/store';
@@ -43,6 +45,10 @@ export const selectExportProgress = (state: AppState): number | null =>
 /** `null` unless capture runs with a good signal. */
 export const selectSample = (state: AppState): Sample | null =>
   state.live.sample;
+
+/** `null` while the balloon is calm or has no current position. */
+export const selectVelocity = (state: AppState): Velocity | null =>
+  getCurrentVelocity(selectSample(state));
 
 /** The time from which ages are measured. It changes with every sample. */
 export const selectReferenceTime = (state: AppState): number =>

@@ -17,7 +17,7 @@ export const flightStarted = createAction<Session>('flight/started');
 
 export const sessionChanged = createAction<Session>('flight/sessionChanged');
 
-/** The only action that a fix dispatches. */
+/** Dispatched once per sample. */
 export const sampleReceived = createAction<{
   sample: Sample;
   /** On the phone's clock. */

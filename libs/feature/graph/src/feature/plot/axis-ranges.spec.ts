@@ -28,7 +28,7 @@ describe('getHeadingRange', () => {
     expect(getRange(5, 95, 255)).toEqual({ min: 240, max: 470 });
   });
 
-  it('leaves room on both sides of a single heading', () => {
+  it('leaves a margin on both sides of a single heading', () => {
     expect(getRange(0)).toEqual({ min: 350, max: 380 });
   });
 

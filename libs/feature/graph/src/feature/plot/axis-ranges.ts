@@ -91,7 +91,7 @@ function findLargestEmptyArc(counts: number[]): {
 } {
   let largestArc = { length: 0, nextSector: 0 };
   let length = 0;
-  // The second lap completes a run that crosses north.
+  // The second pass completes a run that crosses north.
   for (let index = 0; index < 2 * SECTOR_COUNT; index++) {
     length = counts[index % SECTOR_COUNT] === 0 ? length + 1 : 0;
     if (length > largestArc.length)

@@ -20,12 +20,10 @@ import {
   selectReferenceTime,
   selectSpeedUnit,
   selectTargetGuidance,
+  selectVelocity,
 } from '@windlayer/state';
 import { max } from 'd3-array';
-import {
-  selectBalloonLayerFt,
-  selectBalloonVelocity,
-} from '../balloon-selectors';
+import { selectBalloonLayerFt } from '../balloon-selectors';
 import { listTableRows } from './table-rows';
 
 // The list depends only on which layers exist, and each row selects its own
@@ -121,7 +119,7 @@ export function selectLayerTurnDeg(
   state: AppState,
   altitudeFt: number,
 ): number | null {
-  const velocity = selectBalloonVelocity(state);
+  const velocity = selectVelocity(state);
   const headingDeg = selectLayerHeadingDeg(state, altitudeFt);
   return velocity && headingDeg !== null
     ? getTurnDeg(Math.round(velocity.headingDeg), headingDeg)

@@ -1,12 +1,9 @@
 import type { AltitudeBin } from '@windlayer/domain';
-import { useAppSelector } from '@windlayer/state';
+import { selectVelocity, useAppSelector } from '@windlayer/state';
 import { useAppTheme } from '@windlayer/theme';
 import type { ReactElement } from 'react';
 import { Circle, Path } from 'react-native-svg';
-import {
-  selectBalloonAltitudeFt,
-  selectBalloonVelocity,
-} from '../../feature/balloon-selectors';
+import { selectBalloonAltitudeFt } from '../../feature/balloon-selectors';
 import type { Projection } from '../../feature/plot/projection';
 import { PlotCanvas } from './PlotCanvas';
 
@@ -25,7 +22,7 @@ export function PlotMarkers({
 }: PlotMarkersProps): ReactElement {
   const { metrics, palette } = useAppTheme();
   const altitudeFt = useAppSelector(selectBalloonAltitudeFt);
-  const velocity = useAppSelector(selectBalloonVelocity);
+  const velocity = useAppSelector(selectVelocity);
   const { left, right, top, bottom } = projection.edges;
   const { getX, getY } = projection;
   return (

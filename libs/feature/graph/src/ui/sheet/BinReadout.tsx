@@ -3,6 +3,7 @@ import {
   formatClockTime,
   formatHeading,
 } from '@windlayer/domain';
+import { useReadingAge } from '@windlayer/state';
 import {
   AltitudeFigure,
   AppButton,
@@ -13,7 +14,6 @@ import {
 } from '@windlayer/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useReadingAge } from '../../feature/useReadingAge';
 import { useStyles } from './sheet-cards.styles';
 
 interface BinReadoutProps {

@@ -1,8 +1,8 @@
 import { formatHeading, type Layer } from '@windlayer/domain';
+import { useReadingAge } from '@windlayer/state';
 import { AltitudeFigure, AppText, Figure, Icon, InfoCard } from '@windlayer/ui';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useReadingAge } from '../../feature/useReadingAge';
 import { useStyles } from './sheet-cards.styles';
 
 interface LimitCardProps {

@@ -1,14 +1,8 @@
-import {
-  formatAgeAgo,
-  formatBinCount,
-  formatClockTime,
-  getAgeMs,
-  isStale,
-} from '@windlayer/domain';
+import { formatBinCount, formatClockTime } from '@windlayer/domain';
 import {
   selectBinCount,
-  selectReferenceTime,
   useAppSelector,
+  useReadingAge,
 } from '@windlayer/state';
 import { AppText } from '@windlayer/ui';
 import type { ReactElement } from 'react';
@@ -16,14 +10,11 @@ import { View } from 'react-native';
 import { useStyles } from './BottomRow.styles';
 
 function CaptureTime({ capturedAt }: { capturedAt: number }): ReactElement {
-  const staleAge = useAppSelector((state) => {
-    const ageMs = getAgeMs(capturedAt, selectReferenceTime(state));
-    return isStale(ageMs) ? formatAgeAgo(ageMs) : null;
-  });
+  const age = useReadingAge(capturedAt);
   return (
-    <AppText variant="caption" color={staleAge ? 'caution' : undefined}>
+    <AppText variant="caption" color={age.isStale ? 'caution' : undefined}>
       Captured {formatClockTime(capturedAt)}
-      {staleAge && ` · ${staleAge}`}
+      {age.isStale && ` · ${age.text}`}
     </AppText>
   );
 }

@@ -1,9 +1,9 @@
-import { getCurrentVelocity, isStale, type Sector } from '@windlayer/domain';
+import { isStale, type Sector } from '@windlayer/domain';
 import {
   type AppState,
   selectFreshSector,
-  selectSample,
   selectSector,
+  selectVelocity,
   useAppSelector,
 } from '@windlayer/state';
 import { useAppTheme } from '@windlayer/theme';
@@ -72,9 +72,7 @@ export function BandArrow(): ReactElement {
 
 export function OwnHeadingMark(): ReactElement | null {
   const { palette } = useAppTheme();
-  const velocity = useAppSelector((state) =>
-    getCurrentVelocity(selectSample(state)),
-  );
+  const velocity = useAppSelector(selectVelocity);
   if (!velocity) return null;
   const { x, y } = getDialPoint(velocity.headingDeg, MARK_ORBIT_RADIUS);
   return (

@@ -15,7 +15,7 @@ export function CentreWheelLabel(): ReactElement {
   if (status === 'passed')
     return (
       <AppText variant="label" color="targetOnSheet">
-        Target passed
+        Target upwind
       </AppText>
     );
 

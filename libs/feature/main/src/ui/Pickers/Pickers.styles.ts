@@ -7,7 +7,7 @@ export const useStyles = createStyles(({ density, metrics }) => ({
     flexDirection: 'row',
     gap: metrics.gap,
     marginTop: density === 'compact' ? -metrics.gap : 0,
-    zIndex: 1,
+    zIndex: 2,
   },
   boundColumn: { flex: 30 },
   centreColumn: { flex: 37 },

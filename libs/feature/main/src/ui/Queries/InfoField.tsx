@@ -1,4 +1,9 @@
-import { formatAltitudeWithUnit, formatHeading } from '@windlayer/domain';
+import {
+  formatAltitudeWithUnit,
+  formatHeading,
+  formatSpeed,
+  SPEED_UNIT_LABELS,
+} from '@windlayer/domain';
 import { type QuerySnapshot, useAppSelector } from '@windlayer/state';
 import {
   AltitudeFigure,
@@ -6,7 +11,9 @@ import {
   Figure,
   InfoCard,
   SpeedFigure,
+  type Units,
   UnitToggle,
+  useAnnouncement,
   useUnits,
 } from '@windlayer/ui';
 import type { ReactElement } from 'react';
@@ -37,11 +44,24 @@ function SteeringLimitNote({
   );
 }
 
+function describeResult(
+  { kind, bin }: QuerySnapshot,
+  { altUnit, speedUnit }: Units,
+): string {
+  const { result } = QUERY_LABELS[kind];
+  if (!bin) return `${result}: no data in range`;
+  const altitude = formatAltitudeWithUnit(bin.altitudeFt, altUnit);
+  const speed = `${formatSpeed(bin.speedMps, speedUnit)} ${SPEED_UNIT_LABELS[speedUnit]}`;
+  return `${result}: ${altitude}, ${formatHeading(bin.headingDeg)}, ${speed}`;
+}
+
 export function InfoField(): ReactElement {
   const styles = useStyles();
   const query = useAppSelector((state) => state.query);
+  const units = useUnits();
+  useAnnouncement(query && describeResult(query, units));
   return (
-    <InfoCard testID="info-field" aria-live="polite" style={styles.field}>
+    <InfoCard testID="info-field" style={styles.field}>
       {query ? (
         <>
           <View style={styles.fieldHeader}>

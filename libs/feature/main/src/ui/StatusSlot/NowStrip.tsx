@@ -6,6 +6,7 @@ import {
   isCalmSample,
   NO_VALUE,
   type Sample,
+  SIGNAL_LABELS,
 } from '@windlayer/domain';
 import {
   selectIsRunning,
@@ -63,7 +64,7 @@ function NowLabel({ sample }: { sample: Sample | null }): ReactElement {
           color="ink"
         />
         <AppText variant="banner" color="ink">
-          {signal === 'none' ? 'No GPS' : 'Weak GPS'}
+          {SIGNAL_LABELS[signal]}
         </AppText>
       </View>
     );
@@ -82,7 +83,7 @@ function NowLabel({ sample }: { sample: Sample | null }): ReactElement {
         <ClimbRate climbRateMps={sample.climbRateMps} />
       ) : (
         <AppText variant="unit">
-          {isRunning ? 'Waiting for GPS' : 'Not capturing'}
+          {isRunning ? SIGNAL_LABELS.good : 'Not capturing'}
         </AppText>
       )}
     </View>

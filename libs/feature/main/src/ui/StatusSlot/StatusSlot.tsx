@@ -24,7 +24,7 @@ function AccessBanner({ message }: { message: string }): ReactElement {
   const store = useAppStore();
 
   // iOS lists an app's location setting only after its first request.
-  async function remedyAccess(): Promise<void> {
+  async function requestAccessOrOpenSettings(): Promise<void> {
     if (selectLocationStatus(store.getState()) === 'denied')
       await access.requestForegroundPermission();
     if (selectLocationStatus(store.getState()) !== 'granted')
@@ -36,7 +36,7 @@ function AccessBanner({ message }: { message: string }): ReactElement {
       icon="map-marker-off"
       message={message}
       actionLabel="Settings"
-      onAction={remedyAccess}
+      onAction={requestAccessOrOpenSettings}
     />
   );
 }

@@ -26,7 +26,7 @@ export function CaptureButton(): ReactElement {
       {dialog?.kind === 'start' && (
         <StartDialog
           binCount={dialog.binCount}
-          canContinue={dialog.canContinue}
+
           onClose={closeDialog}
         />
       )}

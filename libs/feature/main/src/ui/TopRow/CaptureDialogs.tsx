@@ -1,25 +1,27 @@
-import { formatBinCount } from '@windlayer/domain';
+import { canContinueSession, formatBinCount } from '@windlayer/domain';
 import {
   selectExportProgress,
+  selectSession,
   useAppSelector,
   useRuntime,
 } from '@windlayer/state';
 import { AppButton, AppDialog, ExportButton } from '@windlayer/ui';
 import type { ReactElement } from 'react';
+import { useClockSeconds } from '../../feature/useClockSeconds';
 
 interface StartDialogProps {
   binCount: number;
-  canContinue: boolean;
   onClose(): void;
 }
 
 export function StartDialog({
   binCount,
-  canContinue,
   onClose,
 }: StartDialogProps): ReactElement {
   const { capture, exporter } = useRuntime();
   const exportProgress = useAppSelector(selectExportProgress);
+  const now = useClockSeconds((time) => time) * 1000;
+  const canContinue = canContinueSession(useAppSelector(selectSession), now);
 
   function continueFlight(): void {
     capture.resumeCapture();

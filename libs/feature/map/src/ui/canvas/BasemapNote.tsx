@@ -15,7 +15,7 @@ export const BasemapNote = memo(function BasemapNote({
   mapStyle: MapStyle;
 }): ReactElement {
   return (
-    <View aria-live="polite" style={useStyles().note}>
+    <View style={useStyles().note}>
       <AppText variant="unit">{NOTES[mapStyle]}</AppText>
     </View>
   );

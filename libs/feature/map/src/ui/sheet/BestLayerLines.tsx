@@ -1,12 +1,9 @@
 import {
-  formatAgeAgo,
   formatAltitudeWithUnit,
-  getAgeMs,
-  isStale,
   type Layer,
   type TargetGuidance,
 } from '@windlayer/domain';
-import { selectReferenceTime, useAppSelector } from '@windlayer/state';
+import { useReadingAge } from '@windlayer/state';
 import {
   AltitudeFigure,
   AppText,
@@ -75,10 +72,9 @@ export function BestLayerLines({
 }: BestLayerLinesProps): ReactElement {
   const styles = useStyles();
   const { speedUnit } = useUnits();
-  const referenceTime = useAppSelector(selectReferenceTime);
-  const ageMs = getAgeMs(bestLayer.capturedAt, referenceTime);
+  const { text, isStale } = useReadingAge(bestLayer.capturedAt);
   // The phrase moves to the next line as a whole.
-  const age = `measured ${formatAgeAgo(ageMs)}`.replaceAll(' ', '\u00A0');
+  const age = `measured ${text}`.replaceAll(' ', '\u00A0');
   return (
     <>
       <View style={styles.row}>
@@ -91,10 +87,7 @@ export function BestLayerLines({
       </View>
       <AppText variant="caption">
         {`${describeBestLayer(guidance, bestLayer, speedUnit)} · `}
-        <AppText
-          variant="caption"
-          color={isStale(ageMs) ? 'caution' : undefined}
-        >
+        <AppText variant="caption" color={isStale ? 'caution' : undefined}>
           {age}
         </AppText>
       </AppText>

@@ -79,7 +79,7 @@ export function TargetCard(): ReactElement {
       )}
       {guidance?.status === 'passed' && (
         <StatusLines
-          title="Target passed"
+          title="Target passed or upwind"
           message="Every layer inside your bounds leads away."
         />
       )}

@@ -10,7 +10,7 @@ import {
   getRingStepM,
 } from '../../feature/range-rings';
 
-/** The room for a label, which is also the least spacing of the rings. */
+/** The width of a label, which is also the least spacing of the rings. */
 const LABEL_WIDTH_EM = 4;
 
 /** `x` and `y` locate the centre of the rings. */

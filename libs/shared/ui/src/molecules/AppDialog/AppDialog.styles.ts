@@ -4,8 +4,6 @@ export const useStyles = createStyles(({ metrics, palette }) => ({
   dialog: {
     alignSelf: 'center',
     width: 328 * metrics.scale,
-    maxWidth: '92%',
-    maxHeight: '92%',
     marginHorizontal: 0,
     borderWidth: 1,
     borderColor: palette.sheetOutline,

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../atoms/AppText/AppText';
 import { Icon, type IconName } from '../../atoms/Icon/Icon';
 import { SurfaceContext } from '../../context/surface-context';
@@ -25,10 +26,17 @@ export function AppDialog({
   children,
 }: AppDialogProps): ReactElement {
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  // On iOS Paper nests two views, so a percentage would refer to the dialog itself.
+  const maxHeight = 0.94 * (useWindowDimensions().height - top - bottom);
   return (
     <Portal>
       <SurfaceContext value="sheet">
-        <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
+        <Dialog
+          visible
+          onDismiss={onDismiss}
+          style={[styles.dialog, { maxHeight }]}
+        >
           <ScrollView
             style={styles.scroller}
             contentContainerStyle={styles.content}

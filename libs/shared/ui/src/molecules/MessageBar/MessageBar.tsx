@@ -1,8 +1,9 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../../atoms/AppText/AppText';
 import { Icon, type IconName } from '../../atoms/Icon/Icon';
 import { SurfaceContext } from '../../context/surface-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStyles } from './MessageBar.styles';
 
 interface MessageBarProps {
@@ -21,11 +22,7 @@ export function MessageBar({
   children,
 }: MessageBarProps): ReactElement {
   const styles = useStyles();
-  // iOS has no live regions.
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${title} ${message}`),
-    [title, message],
-  );
+  useAnnouncement(`${title} ${message}`);
   return (
     <SurfaceContext value="light">
       <View style={styles.column}>

@@ -22,7 +22,7 @@ interface WheelMotionOptions {
   lastRow: number;
   selectedRow: number;
   onDragStart(): void;
-  /** The finger lifted, and the wheel is gliding to `row`. */
+  /** The finger lifted, and the wheel is animating to `row`. */
   onRelease(row: number): void;
   onRest(): void;
 }
@@ -34,7 +34,7 @@ interface WheelMotion {
   animateToRow(row: number): void;
 }
 
-/** Dragging and gliding run on the UI thread. Reanimated honours the reduced-motion setting. */
+/** Dragging and animation run on the UI thread. Reanimated honours the reduced-motion setting. */
 export function useWheelMotion({
   testID,
   rowHeight,

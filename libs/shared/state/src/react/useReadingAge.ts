@@ -1,6 +1,7 @@
 import { formatAgeAgo, getAgeMs, isStale } from '@windlayer/domain';
-import { selectReferenceTime, useAppSelector } from '@windlayer/state';
 import { shallowEqual } from 'react-redux';
+import { selectReferenceTime } from '../selectors/basic-selectors';
+import { useAppSelector } from './hooks';
 
 interface ReadingAge {
   /** "just now" or "3 min ago". */

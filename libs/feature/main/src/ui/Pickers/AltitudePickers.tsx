@@ -30,7 +30,7 @@ function BoundWheel({
   const store = useAppStore();
   const selectedFt = useAppSelector((state) => state.settings[boundKey]);
 
-  function selectBound(altitudeFt: number): boolean {
+  function trySetBound(altitudeFt: number): boolean {
     const bounds = {
       ...selectBounds(store.getState()),
       [boundKey]: altitudeFt,
@@ -43,7 +43,7 @@ function BoundWheel({
     <GridAltitudeWheel
       label={label}
       selectedFt={selectedFt}
-      onSelect={selectBound}
+      onSelect={trySetBound}
     />
   );
 }
@@ -64,7 +64,7 @@ function CentreWheel(): ReactElement {
     ? CapturedAltitudeWheel
     : GridAltitudeWheel;
 
-  function selectCentre(centreFt: number): boolean {
+  function setCentre(centreFt: number): boolean {
     dispatch(settingsChanged({ centreFt }));
     return true;
   }
@@ -74,12 +74,12 @@ function CentreWheel(): ReactElement {
       label="Altitude"
       isPrimary
       selectedFt={selectedFt}
-      onSelect={selectCentre}
+      onSelect={setCentre}
     />
   );
 }
 
-export function WheelRow(): ReactElement {
+export function AltitudePickers(): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.wheels}>
