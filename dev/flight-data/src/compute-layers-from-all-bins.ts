@@ -71,7 +71,7 @@ export function computeLayersFromAllBins(
     ...computeReading(layerBins, latestSampleTime),
   }));
 
-  return readings.map(({ altitudeFt, gridIndex, capturedAt }) => {
+  return readings.map(({ altitudeFt, gridIndex, capturedAt, ...ownVector }) => {
     const nearby = readings.filter(
       (reading) => Math.abs(reading.gridIndex - gridIndex) <= 2,
     );
@@ -90,10 +90,8 @@ export function computeLayersFromAllBins(
         weight *
         (1 - (meanOffset * (offsets[index]! - meanOffset)) / (variance + 1)),
     );
-    return {
-      altitudeFt,
-      capturedAt,
-      ...convertToVelocity(computeMeanVector(nearby, lineWeights)),
-    };
+    const fit = convertToVelocity(computeMeanVector(nearby, lineWeights));
+    const wind = fit.speedMps < 0.5 ? convertToVelocity(ownVector) : fit;
+    return { altitudeFt, capturedAt, ...wind };
   });
 }

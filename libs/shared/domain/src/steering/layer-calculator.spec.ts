@@ -37,6 +37,16 @@ describe('the layers of a flight', () => {
     expect(listAltitudes(layers)).toEqual([1000, 1200]);
   });
 
+  it('keep a measured wind that opposite winds nearby would cancel', () => {
+    const [layer] = calculateLayers([
+      createBin(1000, { speedMps: 0.8 }),
+      createBin(1100, { headingDeg: 270, speedMps: 1 }),
+    ]);
+
+    expect(layer.headingDeg).toBeCloseTo(90);
+    expect(layer.speedMps).toBeCloseTo(0.8);
+  });
+
   it('lie on a 30 m grid in metres', () => {
     const layers = calculateLayers([createBin(1000), createBin(1100)], 'm');
 

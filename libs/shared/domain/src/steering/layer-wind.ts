@@ -1,4 +1,5 @@
 import { getAgeMs } from '../bins/age';
+import { MIN_MOVING_SPEED_MPS } from '../capture/sample';
 import { convertToVelocity, type Velocity } from '../geometry/velocity';
 import { getRecencyWeight, type LayerReading } from './layer-reading';
 
@@ -80,8 +81,12 @@ export function estimateLayerWind(
     );
   }
 
-  return convertToVelocity({
+  const fit = convertToVelocity({
     east: fitComponent('east'),
     north: fitComponent('north'),
   });
+  // Opposite winds above and below cancel in the fit, and would hide one that was measured here.
+  return fit.speedMps < MIN_MOVING_SPEED_MPS
+    ? convertToVelocity(readings.get(gridIndex)!)
+    : fit;
 }
