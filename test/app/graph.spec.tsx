@@ -169,6 +169,17 @@ describe('the steering limits', () => {
     expect(screen.getByText('All directions')).toBeOnTheScreen();
   });
 
+  it('says so when all directions rest on old layers', async () => {
+    await renderGraphInFlight('Heading', [
+      ...LEGS,
+      { altitudeFt: 2500, headingDeg: 180, speedMps: 3, durationS: 1000 },
+    ]);
+
+    expect(
+      screen.getByText('Only with layers over 15 min old.'),
+    ).toBeOnTheScreen();
+  });
+
   it('says so when no layer is inside the bounds', async () => {
     await renderGraphInFlight('Heading', LEGS, { lowerFt: 5000 });
 

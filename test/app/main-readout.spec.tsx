@@ -26,6 +26,24 @@ describe('the readout', () => {
     expect(getReadout().getByText('—')).toBeOnTheScreen();
   });
 
+  it('offers to go to the altitude of the balloon from an empty band', async () => {
+    const app = await renderRunningApp();
+    await app.playLegs(
+      { ...EAST_AT_1000_FT, altitudeFt: 5000 },
+      { ...EAST_AT_1000_FT, altitudeFt: 5310 },
+    );
+    await pressControl('Go to my altitude');
+    expect(getReadout().getByText('Heading at 5,300 ft')).toBeOnTheScreen();
+  });
+
+  it('offers to go to the nearest bin after the flight', async () => {
+    await renderSeededApp(
+      [5000, 5310].map((altitudeFt) => ({ ...EAST_AT_1000_FT, altitudeFt })),
+    );
+    await pressControl('Go to nearest wind');
+    expect(getReadout().getByText('Heading at 5,000 ft')).toBeOnTheScreen();
+  });
+
   it('ignores the bounds', async () => {
     await renderSeededApp([EAST_AT_1000_FT], { lowerFt: 2000 });
     expect(getReadout().getByText('90° T')).toBeOnTheScreen();
@@ -91,6 +109,12 @@ describe('the Now strip', () => {
     ).toBeOnTheScreen();
   });
 
+  it('does not read Level while the climb rate is unknown', async () => {
+    const app = await renderRunningApp();
+    await app.playLegs(EAST_AT_1000_FT);
+    expect(getNowStrip().queryByText('Level')).toBeNull();
+  });
+
   it('reads Calm under 0.5 m/s', async () => {
     const app = await renderRunningApp();
     await app.playLegs({ ...EAST_AT_1000_FT, speedMps: 0.4 });
@@ -130,8 +154,8 @@ describe('a query', () => {
   });
 
   it.each([
-    ['Heading−', '2°', 'Left limit 330° at 1,000 ft'],
-    ['Heading+', '358°', 'Right limit 25° at 2,200 ft'],
+    ['Heading−', '2°', 'Left limit 330° at 1,000 ft · now'],
+    ['Heading+', '358°', 'Right limit 25° at 2,200 ft · now'],
   ])(
     '%s adds the true limit when the winds cross north',
     async (button, rawHeading, limit) => {
@@ -141,6 +165,15 @@ describe('a query', () => {
       expect(getInfoField().getByText(limit)).toBeOnTheScreen();
     },
   );
+
+  it('adds the limit when the bins cross north but their layer does not', async () => {
+    await renderSeededApp([
+      { altitudeFt: 1000, headingDeg: 358, speedMps: 5 },
+      { altitudeFt: 1010, headingDeg: 20, speedMps: 5 },
+    ]);
+    await pressControl('Heading−');
+    expect(getInfoField().getByText(/^Left limit/)).toBeOnTheScreen();
+  });
 
   it('adds no limit when the winds inside the bounds do not cross north', async () => {
     await renderSeededApp(WINDS_ACROSS_NORTH, { lowerFt: 1700 });

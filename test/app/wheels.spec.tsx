@@ -42,6 +42,12 @@ describe('a wheel on the grid', () => {
     expectWheelValue('Altitude', '1,600 ft');
   });
 
+  it('travels four times as far on a fling twice as fast', async () => {
+    await renderSeededApp([]);
+    await dragWheel('Altitude', 2, 3200);
+    expectWheelValue('Altitude', '3,100 ft');
+  });
+
   it('stops at its lowest row', async () => {
     await renderSeededApp([]);
     await dragWheel('Altitude', -100);

@@ -25,7 +25,7 @@ const VARIANTS = {
   strip: { weight: 'medium', size: 22, lineHeight: 28, maxScale: 1 },
   stripSmall: { weight: 'medium', size: 20, lineHeight: 26, maxScale: 1 },
   banner: { weight: 'medium', size: 15, lineHeight: 20, maxScale: 1.15 },
-  wheelPrimary: { weight: 'semiBold', size: 27, lineHeight: 34, maxScale: 1 },
+  figureStrong: { weight: 'semiBold', size: 27, lineHeight: 34, maxScale: 1 },
   wheel: { weight: 'medium', size: 22, lineHeight: 28, maxScale: 1 },
   wheelNeighbor: {
     weight: 'regular',

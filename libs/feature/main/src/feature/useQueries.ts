@@ -1,10 +1,12 @@
 import {
+  type BinGroups,
+  type Bounds,
   crossesNorth,
   type QueryKind,
   runQuery,
-  type SteeringLimits,
 } from '@windlayer/domain';
 import {
+  type AppState,
   queryAnswered,
   type QuerySnapshot,
   selectBinGroups,
@@ -19,15 +21,23 @@ interface QueriesController {
   answerQuery(kind: QueryKind): void;
 }
 
+/** Raw headings over half a circle apart lie on either side of north. */
+function doBinsCrossNorth(groups: BinGroups, bounds: Bounds): boolean {
+  const lowestDeg = runQuery(groups, 'hdgMin', bounds).bin?.headingDeg ?? 0;
+  const highestDeg = runQuery(groups, 'hdgMax', bounds).bin?.headingDeg ?? 0;
+  return highestDeg - lowestDeg > 180;
+}
+
 /** Across north, the lowest and highest raw heading are both about north. */
 function getSteeringLimit(
+  state: AppState,
   kind: QueryKind,
-  limits: SteeringLimits | null,
 ): QuerySnapshot['steeringLimit'] {
+  const limits = selectSteeringLimits(state);
+  if ((kind !== 'hdgMin' && kind !== 'hdgMax') || !limits) return null;
   if (
-    (kind !== 'hdgMin' && kind !== 'hdgMax') ||
-    !limits ||
-    !crossesNorth(limits)
+    !crossesNorth(limits) &&
+    !doBinsCrossNorth(selectBinGroups(state), selectBounds(state))
   )
     return null;
   if (limits.kind === 'all') return 'all';
@@ -43,7 +53,7 @@ export function useQueries(): QueriesController {
     store.dispatch(
       queryAnswered({
         ...runQuery(selectBinGroups(state), kind, selectBounds(state)),
-        steeringLimit: getSteeringLimit(kind, selectSteeringLimits(state)),
+        steeringLimit: getSteeringLimit(state, kind),
       }),
     );
   }

@@ -10,6 +10,8 @@ import {
 
 /** A smaller miss is within the error of the position. */
 const ON_TARGET_DISTANCE_M = 20;
+/** For a reachable target, a later change of layer corrects a smaller miss. */
+const MIN_REPORTED_MISS_M = 200;
 
 /** "passes 400 m left" */
 function describeMiss(miss: Miss, unit: SpeedUnit): string {
@@ -27,16 +29,17 @@ export function describePresentHeading(
     : 'No present heading';
 }
 
-/** "Toward 356° · about 14 min". Out of reach, the miss replaces the time. */
+/** "Toward 356° · about 14 min". If the layer misses the target, the miss comes before the time. */
 export function describeBestLayer(
   { status, timeToArriveMs, bestLayerMiss }: TargetGuidance,
   bestLayer: Layer,
   unit: SpeedUnit,
 ): string {
-  const heading = `Toward ${formatHeading(bestLayer.headingDeg)}`;
-  if (status === 'reachable' && timeToArriveMs !== null)
-    return `${heading} · about ${formatDuration(timeToArriveMs)}`;
-  return bestLayerMiss
-    ? `${heading} ${describeMiss(bestLayerMiss, unit)}`
-    : heading;
+  const isMissReported =
+    bestLayerMiss &&
+    (status !== 'reachable' || bestLayerMiss.distanceM >= MIN_REPORTED_MISS_M);
+  const miss = isMissReported ? ` ${describeMiss(bestLayerMiss, unit)}` : '';
+  const hasTime = status === 'reachable' && timeToArriveMs !== null;
+  const time = hasTime ? ` · about ${formatDuration(timeToArriveMs)}` : '';
+  return `Toward ${formatHeading(bestLayer.headingDeg)}${miss}${time}`;
 }

@@ -52,7 +52,7 @@ export function createSample(
       altitudeM,
       velocity,
       isSpike: false,
-      climbRateMps: 0,
+      climbRateMps: null,
     };
   }
 
@@ -81,9 +81,9 @@ export function createSample(
       MAX_VELOCITY_CHANGE_MPS;
 
   const smoothingFactor = 1 - Math.exp(-elapsedS / CLIMB_RATE_TIME_CONSTANT_S);
+  const previousRateMps = previous.climbRateMps ?? 0;
   const climbRateMps =
-    previous.climbRateMps +
-    smoothingFactor * (verticalSpeedMps - previous.climbRateMps);
+    previousRateMps + smoothingFactor * (verticalSpeedMps - previousRateMps);
 
   return { time, lat, lon, altitudeM, velocity, isSpike, climbRateMps };
 }

@@ -12,8 +12,8 @@ export interface Sample extends Position {
   velocity: Velocity | null;
   /** The derived velocity is implausible: it serves only to check the next fix. */
   isSpike: boolean;
-  /** Smoothed vertical speed. Positive is a climb. */
-  climbRateMps: number;
+  /** Smoothed vertical speed. Positive is a climb. `null` without a previous sample. */
+  climbRateMps: number | null;
 }
 
 export interface AcceptedSample extends Sample {

@@ -4,11 +4,27 @@ import {
   type AltitudeUnit,
   convertToFeet,
   getDisplayAltitude,
+  roundToInteger,
 } from '../units/units';
 import { MAX_BOUND_FT } from './bounds';
 
-function createGrid(step: number, unit: AltitudeUnit): number[] {
-  const steps = range(0, getDisplayAltitude(MAX_BOUND_FT, unit), step);
+const PICKER_STEPS: Record<AltitudeUnit, number> = { ft: 50, m: 10 };
+
+/** The nearest multiple of the picker's step, in whole feet. */
+export function snapToPickerGrid(
+  altitudeFt: number,
+  unit: AltitudeUnit,
+): number {
+  const stepFt = convertToFeet(PICKER_STEPS[unit], unit);
+  return roundToInteger(Math.round(altitudeFt / stepFt) * stepFt);
+}
+
+function createGrid(unit: AltitudeUnit): number[] {
+  const steps = range(
+    0,
+    getDisplayAltitude(MAX_BOUND_FT, unit),
+    PICKER_STEPS[unit],
+  );
   return [
     ...steps.map((value) => Math.round(convertToFeet(value, unit))),
     MAX_BOUND_FT,
@@ -17,8 +33,8 @@ function createGrid(step: number, unit: AltitudeUnit): number[] {
 
 /** The altitudes that a picker steps through, in whole feet, ascending. */
 export const PICKER_GRIDS_FT: Record<AltitudeUnit, readonly number[]> = {
-  ft: createGrid(50, 'ft'),
-  m: createGrid(10, 'm'),
+  ft: createGrid('ft'),
+  m: createGrid('m'),
 };
 
 /** One captured altitude for each whole `unit` that has bins, ascending. */

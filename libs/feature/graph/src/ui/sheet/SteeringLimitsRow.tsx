@@ -1,5 +1,6 @@
 import {
   selectBinCount,
+  selectFreshSector,
   selectSteeringLimits,
   useAppSelector,
 } from '@windlayer/state';
@@ -27,6 +28,9 @@ function LimitsMessage({ title, detail }: LimitsMessageProps): ReactElement {
 export function SteeringLimitsRow(): ReactElement {
   const styles = useStyles();
   const limits = useAppSelector(selectSteeringLimits);
+  const areAllDirectionsFresh = useAppSelector(
+    (state) => selectFreshSector(state)?.sweepDeg === 360,
+  );
   const hasBins = useAppSelector((state) => selectBinCount(state) > 0);
   return (
     <View style={styles.row}>
@@ -39,7 +43,11 @@ export function SteeringLimitsRow(): ReactElement {
       {limits?.kind === 'all' && (
         <LimitsMessage
           title="All directions"
-          detail="Combining layers reaches any heading."
+          detail={
+            areAllDirectionsFresh
+              ? 'Combining layers reaches any heading.'
+              : 'Only with layers over 15 min old.'
+          }
         />
       )}
       {!limits && hasBins && (

@@ -45,7 +45,7 @@ export function Dial(): ReactElement {
           strokeWidth={2.2}
         />
         {CARDINAL_POINTS.map((letter, index) => {
-          const { x, y } = getDialPoint(index * 90, 72);
+          const { x, y } = getDialPoint(index * 90, 70);
           return (
             <Text
               key={letter}

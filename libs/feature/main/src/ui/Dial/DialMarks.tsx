@@ -16,7 +16,7 @@ import {
 import { selectTargetBearingDeg } from '../../feature/target-selectors';
 import { ARROW_PATH, createSectorPath, getDialPoint } from './dial-geometry';
 
-const MARK_ORBIT_RADIUS = 88;
+const MARK_ORBIT_RADIUS = 90;
 
 function useSectorPath(
   selectValue: (state: AppState) => Sector | null,
@@ -97,12 +97,12 @@ export function TargetMark(): ReactElement | null {
       <Circle
         cx={x}
         cy={y}
-        r={10}
+        r={8}
         fill={palette.card}
         stroke={palette.target}
-        strokeWidth={3.5}
+        strokeWidth={3}
       />
-      <Circle cx={x} cy={y} r={4} fill={palette.target} />
+      <Circle cx={x} cy={y} r={3} fill={palette.target} />
     </G>
   );
 }

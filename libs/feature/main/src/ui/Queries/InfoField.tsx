@@ -12,7 +12,6 @@ import {
   InfoCard,
   SpeedFigure,
   type Units,
-  UnitToggle,
   useAnnouncement,
   useUnits,
 } from '@windlayer/ui';
@@ -20,39 +19,28 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStyles } from './Queries.styles';
 import { QUERY_LABELS } from './query-labels';
-
-function SteeringLimitNote({
-  kind,
-  steeringLimit,
-}: QuerySnapshot): ReactElement | null {
-  const { altUnit } = useUnits();
-  if (!steeringLimit) return null;
-  if (steeringLimit === 'all')
-    return (
-      <AppText variant="caption" color="caution">
-        All directions
-      </AppText>
-    );
-  const side = kind === 'hdgMin' ? 'Left' : 'Right';
-  const text = `${side} limit ${formatHeading(steeringLimit.headingDeg)} at ${formatAltitudeWithUnit(steeringLimit.altitudeFt, altUnit)}`;
-  return (
-    <UnitToggle quantity="altitude" variant="caption" label={text}>
-      <AppText variant="caption" color="caution">
-        {text}
-      </AppText>
-    </UnitToggle>
-  );
-}
+import { SteeringLimitNote } from './SteeringLimitNote';
 
 function describeResult(
   { kind, bin }: QuerySnapshot,
   { altUnit, speedUnit }: Units,
 ): string {
-  const { result } = QUERY_LABELS[kind];
+  const { extreme, quantity } = QUERY_LABELS[kind];
+  const result = `${extreme} ${quantity}`;
   if (!bin) return `${result}: no data in range`;
   const altitude = formatAltitudeWithUnit(bin.altitudeFt, altUnit);
   const speed = `${formatSpeed(bin.speedMps, speedUnit)} ${SPEED_UNIT_LABELS[speedUnit]}`;
   return `${result}: ${altitude}, ${formatHeading(bin.headingDeg)}, ${speed}`;
+}
+
+function QueryTitle({ kind, steeringLimit }: QuerySnapshot): ReactElement {
+  const { extreme, quantity } = QUERY_LABELS[kind];
+  // The limit's note needs the width of the second word.
+  return (
+    <AppText variant="label">
+      {steeringLimit ? extreme : `${extreme} ${quantity}`}
+    </AppText>
+  );
 }
 
 export function InfoField(): ReactElement {
@@ -65,7 +53,7 @@ export function InfoField(): ReactElement {
       {query ? (
         <>
           <View style={styles.fieldHeader}>
-            <AppText variant="label">{QUERY_LABELS[query.kind].result}</AppText>
+            <QueryTitle {...query} />
             <SteeringLimitNote {...query} />
           </View>
           {query.bin ? (

@@ -15,7 +15,7 @@ export function QueryButtons(): ReactElement {
         <AppButton
           key={kind}
           label={QUERY_LABELS[kind].button}
-          accessibilityHint={`Finds the ${QUERY_LABELS[kind].result.toLowerCase()} within the bounds`}
+          accessibilityHint={`${QUERY_LABELS[kind].extreme} ${QUERY_LABELS[kind].quantity} within the bounds`}
           aria-selected={kind === activeKind}
           fill={kind === activeKind ? 'selected' : 'control'}
           textVariant="buttonSmall"

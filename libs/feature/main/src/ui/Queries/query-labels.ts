@@ -2,10 +2,10 @@ import type { QueryKind } from '@windlayer/domain';
 
 export const QUERY_LABELS: Record<
   QueryKind,
-  { button: string; result: string }
+  { button: string; extreme: string; quantity: string }
 > = {
-  hdgMin: { button: 'Heading−', result: 'Lowest heading' },
-  hdgMax: { button: 'Heading+', result: 'Highest heading' },
-  spdMin: { button: 'Speed−', result: 'Lowest speed' },
-  spdMax: { button: 'Speed+', result: 'Highest speed' },
+  hdgMin: { button: 'Heading−', extreme: 'Lowest', quantity: 'heading' },
+  hdgMax: { button: 'Heading+', extreme: 'Highest', quantity: 'heading' },
+  spdMin: { button: 'Speed−', extreme: 'Lowest', quantity: 'speed' },
+  spdMax: { button: 'Speed+', extreme: 'Highest', quantity: 'speed' },
 };

@@ -12,7 +12,14 @@ export const useStyles = createStyles(
         minHeight: speedHeight + noteHeight,
         alignItems: 'flex-start',
       },
-      noteLine: { ...row, minHeight: noteHeight, gap: metrics.gap },
+      emptyHero: { ...row, gap: metrics.gap },
+      emptyAction: { paddingHorizontal: metrics.gap },
+      noteLine: {
+        ...row,
+        flexWrap: 'wrap',
+        minHeight: noteHeight,
+        columnGap: metrics.gap,
+      },
       oldBadge: {
         ...row,
         gap: 4,

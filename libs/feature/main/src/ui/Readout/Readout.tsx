@@ -1,13 +1,5 @@
-import {
-  formatAltitudeWithUnit,
-  formatHeading,
-  NO_VALUE,
-} from '@windlayer/domain';
-import {
-  selectBinCount,
-  selectIsRunning,
-  useAppSelector,
-} from '@windlayer/state';
+import { formatAltitudeWithUnit, formatHeading } from '@windlayer/domain';
+import { useAppSelector } from '@windlayer/state';
 import { useAppTheme } from '@windlayer/theme';
 import {
   AppText,
@@ -22,6 +14,7 @@ import {
   selectBandAverage,
   selectCentreFt,
 } from '../../feature/readout-selectors';
+import { EmptyBand } from './EmptyBand';
 import { useStyles } from './Readout.styles';
 import { AgeNote, SteeringNotes } from './ReadoutNotes';
 
@@ -48,36 +41,26 @@ function CentreLabel(): ReactElement {
   );
 }
 
-function EmptyBandHint(): ReactElement {
-  const hint = useAppSelector((state) => {
-    if (selectBinCount(state) > 0)
-      return 'Not flown through. Pick another altitude or a wider band.';
-    return selectIsRunning(state)
-      ? 'Each layer is recorded as you fly through it.'
-      : 'Tap Start at launch to record each layer you fly through.';
-  });
-  return <AppText variant="caption">{hint}</AppText>;
-}
-
 /** The wind in the band around the centre altitude. */
 export function Readout(): ReactElement {
   const styles = useStyles();
   const isCompact = useAppTheme().density === 'compact';
+  const heroVariant = isCompact ? 'heroSmall' : 'hero';
   const average = useAppSelector(selectBandAverage);
-  const tone = !average || average.isVariable ? 'secondary' : 'primary';
+  const tone = average?.isVariable ? 'secondary' : 'primary';
   return (
     <View testID="readout" style={styles.readout}>
       <CentreLabel />
-      <Figure
-        variant={isCompact ? 'heroSmall' : 'hero'}
-        unitVariant="figureSmall"
-        tone={tone}
-        value={average ? formatHeading(average.headingDeg) : NO_VALUE}
-        unit={average ? 'T' : undefined}
-      />
-      <View style={styles.details}>
-        {average ? (
-          <>
+      {average ? (
+        <>
+          <Figure
+            variant={heroVariant}
+            unitVariant="figureSmall"
+            tone={tone}
+            value={formatHeading(average.headingDeg)}
+            unit="T"
+          />
+          <View style={styles.details}>
             <SpeedFigure
               speedMps={average.speedMps}
               variant={isCompact ? 'figure' : 'figureLarge'}
@@ -85,11 +68,11 @@ export function Readout(): ReactElement {
               tone={tone}
             />
             <AgeNote average={average} />
-          </>
-        ) : (
-          <EmptyBandHint />
-        )}
-      </View>
+          </View>
+        </>
+      ) : (
+        <EmptyBand heroVariant={heroVariant} />
+      )}
       <SteeringNotes />
     </View>
   );

@@ -63,10 +63,11 @@ export function SteeringNotes(): ReactElement {
           aria-label={`Target bearing ${formatHeading(bearingDeg)}`}
           style={styles.bearing}
         >
-          <Icon name="record-circle-outline" size={15} color="target" />
+          {shiftedHeadingDeg === null && (
+            <Icon name="record-circle-outline" size={15} color="target" />
+          )}
           <AppText variant="caption" tone="primary" style={styles.emphasis}>
-            {shiftedHeadingDeg === null && 'Target '}
-            {formatHeading(bearingDeg)}
+            Target {formatHeading(bearingDeg)}
           </AppText>
         </View>
       )}

@@ -33,7 +33,10 @@ function ClimbRate({
   climbRateMps,
 }: Pick<Sample, 'climbRateMps'>): ReactElement {
   const styles = useStyles();
-  const rate = formatClimbRate(climbRateMps, useUnits().altUnit);
+  const { altUnit } = useUnits();
+  if (climbRateMps === null)
+    return <AppText variant="unit">{NO_VALUE}</AppText>;
+  const rate = formatClimbRate(climbRateMps, altUnit);
   if (Math.abs(climbRateMps) < MIN_SHOWN_CLIMB_RATE_MPS)
     return <AppText variant="unit">Level</AppText>;
   const isClimbing = climbRateMps > 0;

@@ -23,8 +23,8 @@ const Headline = memo(function Headline({
 }): ReactElement {
   return (
     <View style={useStyles().phrase}>
-      <AppText variant="figureSmall">Best wind at</AppText>
-      <AltitudeFigure altitudeFt={altitudeFt} />
+      <AppText variant="strip">Best wind at</AppText>
+      <AltitudeFigure variant="figureStrong" altitudeFt={altitudeFt} />
     </View>
   );
 });

@@ -48,7 +48,8 @@ export function TargetCard(): ReactElement {
   const { speedUnit } = useUnits();
   const guidance = useAppSelector(selectTargetGuidance);
   const signalProblem = useAppSelector(selectSignalProblem);
-  const isOutOfReach = guidance?.status === 'outOfReach';
+  const isOutOfReach =
+    guidance?.status === 'outOfReach' || guidance?.status === 'passed';
 
   return (
     <InfoCard>

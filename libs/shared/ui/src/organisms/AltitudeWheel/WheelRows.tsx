@@ -78,7 +78,7 @@ export function WheelRows({
     row,
     value: formatAltitude(altitudesFt[row - firstRow]!, altUnit),
   }));
-  const variant = isPrimary ? 'wheelPrimary' : 'wheel';
+  const variant = isPrimary ? 'figureStrong' : 'wheel';
 
   return (
     <>

@@ -12,6 +12,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 const FLING_PROJECTION_S = 0.3;
 /** A slower release stays on the nearest row. */
 const MIN_FLING_VELOCITY = 300;
+/** Above this velocity the distance grows with its square, for the ends of a long list. */
+const FAST_FLING_VELOCITY = 1600;
 const STEP_DURATION_MS = 140;
 const FLING_DURATION_MS = 450;
 
@@ -32,6 +34,15 @@ interface WheelMotion {
   position: SharedValue<number>;
   gesture: PanGesture;
   animateToRow(row: number): void;
+}
+
+function getFlingDistance(velocity: number): number {
+  'worklet';
+  const speed = Math.abs(velocity);
+  if (speed < MIN_FLING_VELOCITY) return 0;
+  return (
+    velocity * FLING_PROJECTION_S * Math.max(1, speed / FAST_FLING_VELOCITY)
+  );
 }
 
 /** Dragging and animation run on the UI thread. Reanimated honours the reduced-motion setting. */
@@ -76,10 +87,7 @@ export function useWheelMotion({
       );
     })
     .onEnd(({ velocityY }, isCompleted) => {
-      const flingRows =
-        Math.abs(velocityY) < MIN_FLING_VELOCITY
-          ? 0
-          : (velocityY * FLING_PROJECTION_S) / rowHeight;
+      const flingRows = getFlingDistance(velocityY) / rowHeight;
       const row = isCompleted
         ? clamp(Math.round(position.get() + flingRows), firstRow, lastRow)
         : selectedRow;
