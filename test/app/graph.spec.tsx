@@ -176,7 +176,7 @@ describe('the steering limits', () => {
     ]);
 
     expect(
-      screen.getByText('Only with layers over 15 min old.'),
+      screen.getByText('This rests on layers over 15 min old.'),
     ).toBeOnTheScreen();
   });
 

@@ -68,7 +68,7 @@ for (const name of Object.keys(SCENARIOS)) {
 }
 
 for (const name of Object.keys(SCENARIOS).filter((name) =>
-  name.includes('longest'),
+  /longest|20000|gaps|touched|summary|bounds/.test(name),
 )) {
   test(`${name} meets the layout rules in metres and knots`, async ({
     page,

@@ -41,7 +41,7 @@ export const MAIN_SCENARIOS: Record<string, Scenario> = {
   'main-location-approximate': createAccessScenario('approximate'),
   'main-location-off': createAccessScenario('servicesOff'),
   'main-not-flown': { ...IN_FLIGHT, settings: { centreFt: 6000 } },
-  'main-band-1': { ...IN_FLIGHT, settings: { bandSize: 1, centreFt: 2500 } },
+  'main-band-1': { ...IN_FLIGHT, clicks: ['Band 1 ft'] },
   'main-old-data': {
     ...IN_FLIGHT,
     settings: { centreFt: 1400 },

@@ -46,7 +46,7 @@ export function SteeringLimitsRow(): ReactElement {
           detail={
             areAllDirectionsFresh
               ? 'Combining layers reaches any heading.'
-              : 'Only with layers over 15 min old.'
+              : 'This rests on layers over 15 min old.'
           }
         />
       )}
