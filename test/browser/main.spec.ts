@@ -14,7 +14,14 @@ async function dragFrom(page, locator, deltaX, deltaY) {
   await page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, {
     steps: 40,
   });
-  await page.waitForTimeout(300);
+  // The browser's velocity tracker learns of the rest only from further move events.
+  for (let moveIndex = 0; moveIndex < 12; moveIndex++) {
+    await page.waitForTimeout(30);
+    await page.mouse.move(
+      x + width / 2 + deltaX + (moveIndex % 2),
+      y + height / 2 + deltaY,
+    );
+  }
   await page.mouse.up();
 }
 
