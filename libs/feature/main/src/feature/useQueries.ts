@@ -1,8 +1,7 @@
 import {
-  type BinGroups,
-  type Bounds,
   crossesNorth,
   type QueryKind,
+  type QueryResult,
   runQuery,
 } from '@windlayer/domain';
 import {
@@ -22,23 +21,32 @@ interface QueriesController {
 }
 
 /** Raw headings over half a circle apart lie on either side of north. */
-function doBinsCrossNorth(groups: BinGroups, bounds: Bounds): boolean {
-  const lowestDeg = runQuery(groups, 'hdgMin', bounds).bin?.headingDeg ?? 0;
-  const highestDeg = runQuery(groups, 'hdgMax', bounds).bin?.headingDeg ?? 0;
-  return highestDeg - lowestDeg > 180;
+function doBinsCrossNorth(
+  state: AppState,
+  { kind, bin }: QueryResult,
+): boolean {
+  const oppositeKind = kind === 'hdgMin' ? 'hdgMax' : 'hdgMin';
+  const oppositeBin = runQuery(
+    selectBinGroups(state),
+    oppositeKind,
+    selectBounds(state),
+  ).bin;
+  return (
+    bin !== null &&
+    oppositeBin !== null &&
+    Math.abs(bin.headingDeg - oppositeBin.headingDeg) > 180
+  );
 }
 
 /** Across north, the lowest and highest raw heading are both about north. */
 function getSteeringLimit(
   state: AppState,
-  kind: QueryKind,
+  result: QueryResult,
 ): QuerySnapshot['steeringLimit'] {
+  const { kind } = result;
+  if (kind !== 'hdgMin' && kind !== 'hdgMax') return null;
   const limits = selectSteeringLimits(state);
-  if ((kind !== 'hdgMin' && kind !== 'hdgMax') || !limits) return null;
-  if (
-    !crossesNorth(limits) &&
-    !doBinsCrossNorth(selectBinGroups(state), selectBounds(state))
-  )
+  if (!limits || !(crossesNorth(limits) || doBinsCrossNorth(state, result)))
     return null;
   if (limits.kind === 'all') return 'all';
   return kind === 'hdgMin' ? limits.left : limits.right;
@@ -50,12 +58,9 @@ export function useQueries(): QueriesController {
 
   function answerQuery(kind: QueryKind): void {
     const state = store.getState();
-    store.dispatch(
-      queryAnswered({
-        ...runQuery(selectBinGroups(state), kind, selectBounds(state)),
-        steeringLimit: getSteeringLimit(state, kind),
-      }),
-    );
+    const result = runQuery(selectBinGroups(state), kind, selectBounds(state));
+    const steeringLimit = getSteeringLimit(state, result);
+    store.dispatch(queryAnswered({ ...result, steeringLimit }));
   }
 
   return { activeKind, answerQuery };
