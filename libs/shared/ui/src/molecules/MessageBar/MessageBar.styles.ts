@@ -1,6 +1,6 @@
 import { createStyles } from '@windlayer/theme';
 
-export const useStyles = createStyles(({ metrics, palette }) => ({
+export const useStyles = createStyles(({ metrics, palette, typography }) => ({
   column: {
     alignSelf: 'center',
     width: '100%',
@@ -11,6 +11,9 @@ export const useStyles = createStyles(({ metrics, palette }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: metrics.gap * 1.5,
+    // Covers the whole of Main's bottom row and the line below it.
+    minHeight:
+      metrics.controlHeight + typography.caption.lineHeight + metrics.gap,
     padding: metrics.gap * 1.5,
     borderRadius: metrics.controlRadius,
     backgroundColor: palette.selected,
