@@ -27,7 +27,10 @@ function closeStaleConnection(fileName: string): void {
 }
 
 /** nitro-sqlite reads `params: []` as zero parameter sets and skips the statement. */
-function toBatchCommand({ sql, params }: SqlStatement): BatchQueryCommand {
+function convertToBatchCommand({
+  sql,
+  params,
+}: SqlStatement): BatchQueryCommand {
   return params?.length ? { query: sql, params } : { query: sql };
 }
 
@@ -38,7 +41,7 @@ function openDatabase(fileName: string): SqlConnection {
     execute: <Row>({ sql, params }: SqlStatement) =>
       connection.execute(sql, params).rows._array as Row[],
     executeTransaction(statements) {
-      connection.executeBatch(statements.map(toBatchCommand));
+      connection.executeBatch(statements.map(convertToBatchCommand));
     },
     close: () => connection.close(),
   };

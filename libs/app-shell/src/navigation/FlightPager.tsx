@@ -3,7 +3,7 @@ import { GraphPage } from '@windlayer/feature-graph';
 import { MainPage } from '@windlayer/feature-main';
 import { MapPage } from '@windlayer/feature-map';
 import type { PlatformServices } from '@windlayer/platform';
-import { selectSession, useAppSelector } from '@windlayer/state';
+import { selectIsSuspended, useAppSelector } from '@windlayer/state';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { BackHandler } from 'react-native';
 import { PagerPage } from './PagerPage';
@@ -34,9 +34,7 @@ export function FlightPager({
   const [position, setPosition] = useState(MAIN_INDEX);
 
   // Only Main has the Resume banner.
-  const isSuspended = useAppSelector(
-    (state) => selectSession(state).state === 'suspended',
-  );
+  const isSuspended = useAppSelector(selectIsSuspended);
   const [wasSuspended, setWasSuspended] = useState(isSuspended);
   if (isSuspended !== wasSuspended) {
     setWasSuspended(isSuspended);

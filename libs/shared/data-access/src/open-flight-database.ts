@@ -16,7 +16,7 @@ export interface FlightDatabase {
   problem: DatabaseProblem | null;
 }
 
-/** Renames the closed database `fileName`, and opens an empty one in its place. */
+/** Renames the closed database `fileName`, and opens an empty one under that name. */
 async function replaceDatabase(
   driver: SqlDriver,
   fileName: string,

@@ -22,11 +22,11 @@ function getFixTime(timestamp: number): number {
 }
 
 /** A missing speed or course is `null` on Android and negative on iOS. */
-function toReportedValue(value: number | null): number | null {
+function convertToReportedValue(value: number | null): number | null {
   return value !== null && value >= 0 ? value : null;
 }
 
-function toFix(
+function convertToFix(
   { coords, timestamp }: GeolocationResponse,
   getAltitudeM: AltitudeReader,
 ): Fix {
@@ -37,8 +37,8 @@ function toFix(
     altitudeM: getAltitudeM(coords),
     horizontalAccuracyM: coords.accuracy,
     verticalAccuracyM: coords.altitudeAccuracy,
-    speedMps: toReportedValue(coords.speed),
-    courseDeg: toReportedValue(coords.heading),
+    speedMps: convertToReportedValue(coords.speed),
+    courseDeg: convertToReportedValue(coords.heading),
   };
 }
 
@@ -53,7 +53,7 @@ export function watchPosition(
       isFirstPosition && Date.now() - position.timestamp > MAX_FIRST_FIX_AGE_MS;
     isFirstPosition = false;
     if (!isCached) {
-      watch.onFix(toFix(position, getAltitudeM));
+      watch.onFix(convertToFix(position, getAltitudeM));
     }
   }
 

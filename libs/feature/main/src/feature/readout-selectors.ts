@@ -5,6 +5,7 @@ import {
   getLayerAltitudeFt,
   getNewestAgeMs,
   getTurnDeg,
+  isStale,
   MIN_MOVING_SPEED_MPS,
 } from '@windlayer/domain';
 import {
@@ -43,6 +44,9 @@ export const selectBandAgeMs = createAppSelector(
   [selectBandBins, selectReferenceTime],
   getNewestAgeMs,
 );
+
+export const selectIsBandStale = (state: AppState): boolean =>
+  isStale(selectBandAgeMs(state) ?? 0);
 
 /** The heading of the layer at the centre altitude, if it has shifted from the band's average. */
 export const selectShiftedHeadingDeg = createAppSelector(

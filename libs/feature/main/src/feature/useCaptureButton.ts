@@ -8,7 +8,7 @@ import {
 } from '@windlayer/state';
 import { useState } from 'react';
 
-type CaptureDialog = { kind: 'stop' } | { kind: 'start'; binCount: number };
+type CaptureDialog = 'start' | 'stop';
 
 interface CaptureButtonController {
   isRunning: boolean;
@@ -26,17 +26,12 @@ export function useCaptureButton(): CaptureButtonController {
   const [dialog, setDialog] = useState<CaptureDialog | null>(null);
 
   // Capture can end by itself while the question is open.
-  if (dialog?.kind === 'stop' && !isRunning) setDialog(null);
+  if (dialog === 'stop' && !isRunning) setDialog(null);
 
   function handlePress(): void {
-    const binCount = selectBinCount(store.getState());
-    if (isRunning) setDialog({ kind: 'stop' });
-    else if (binCount === 0) capture.startCapture();
-    else
-      setDialog({
-        kind: 'start',
-        binCount,
-      });
+    if (isRunning) setDialog('stop');
+    else if (selectBinCount(store.getState()) === 0) capture.startCapture();
+    else setDialog('start');
   }
 
   return {

@@ -29,6 +29,8 @@ export const selectBounds = createAppSelector(
 export const selectSession = (state: AppState): Session => state.flight.session;
 export const selectIsRunning = (state: AppState): boolean =>
   state.flight.session.state === 'running';
+export const selectIsSuspended = (state: AppState): boolean =>
+  state.flight.session.state === 'suspended';
 export const selectTarget = (state: AppState): Position | null =>
   state.flight.session.target;
 export const selectBinGroups = (state: AppState): BinGroups =>

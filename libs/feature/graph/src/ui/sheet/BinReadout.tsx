@@ -21,7 +21,7 @@ interface BinReadoutProps {
   onClose(): void;
 }
 
-/** Takes the place of the steering limits, so that it covers nothing in the plot. */
+/** Replaces the steering limits, so that it covers nothing in the plot. */
 export function BinReadout({ bin, onClose }: BinReadoutProps): ReactElement {
   const styles = useStyles();
   const age = useReadingAge(bin.capturedAt);

@@ -1,4 +1,4 @@
-import { isStale, type Sector } from '@windlayer/domain';
+import { type Sector } from '@windlayer/domain';
 import {
   type AppState,
   selectFreshSector,
@@ -10,8 +10,8 @@ import { useAppTheme } from '@windlayer/theme';
 import type { ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import {
-  selectBandAgeMs,
   selectBandAverage,
+  selectIsBandStale,
 } from '../../feature/readout-selectors';
 import { selectTargetBearingDeg } from '../../feature/target-selectors';
 import { ARROW_PATH, createSectorPath, getDialPoint } from './dial-geometry';
@@ -55,7 +55,7 @@ export function SteeringSector(): ReactElement {
 export function BandArrow(): ReactElement {
   const { palette } = useAppTheme();
   const average = useAppSelector(selectBandAverage);
-  const isOld = useAppSelector((state) => isStale(selectBandAgeMs(state) ?? 0));
+  const isOld = useAppSelector(selectIsBandStale);
   if (!average || average.isVariable)
     return <Circle r={5} fill={palette.panelTextSecondary} />;
   return (

@@ -3,7 +3,6 @@ import {
   formatAgeAgo,
   formatCompassPoint,
   formatHeading,
-  isStale,
 } from '@windlayer/domain';
 import { useAppSelector } from '@windlayer/state';
 import { AppText, Icon } from '@windlayer/ui';
@@ -11,6 +10,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   selectBandAgeMs,
+  selectIsBandStale,
   selectShiftedHeadingDeg,
 } from '../../feature/readout-selectors';
 import { selectTargetBearingDeg } from '../../feature/target-selectors';
@@ -22,7 +22,7 @@ export function AgeNote({ average }: { average: BandAverage }): ReactElement {
   const age = useAppSelector((state) =>
     formatAgeAgo(selectBandAgeMs(state) ?? 0),
   );
-  const isOld = useAppSelector((state) => isStale(selectBandAgeMs(state) ?? 0));
+  const isOld = useAppSelector(selectIsBandStale);
   const direction = average.isVariable
     ? 'Variable'
     : `Toward ${formatCompassPoint(average.headingDeg)}`;

@@ -1,7 +1,7 @@
 import type { LocationStatus } from '@windlayer/platform';
 import {
+  selectIsSuspended,
   selectLocationStatus,
-  selectSession,
   useAppSelector,
   useAppStore,
   useRuntime,
@@ -41,13 +41,11 @@ function AccessBanner({ message }: { message: string }): ReactElement {
   );
 }
 
-/** Banners take the Now strip's place, which has nothing to show at those times. */
+/** A banner replaces the Now strip, which has nothing to show at those times. */
 export function StatusSlot(): ReactElement {
   const { capture } = useRuntime();
   const status = useAppSelector(selectLocationStatus);
-  const isSuspended = useAppSelector(
-    (state) => selectSession(state).state === 'suspended',
-  );
+  const isSuspended = useAppSelector(selectIsSuspended);
   if (status !== 'granted')
     return <AccessBanner message={ACCESS_MESSAGES[status]} />;
   if (!isSuspended) return <NowStrip />;

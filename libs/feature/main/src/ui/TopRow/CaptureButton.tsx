@@ -23,14 +23,8 @@ export function CaptureButton(): ReactElement {
         onPress={handlePress}
         style={styles.captureButton}
       />
-      {dialog?.kind === 'start' && (
-        <StartDialog
-          binCount={dialog.binCount}
-
-          onClose={closeDialog}
-        />
-      )}
-      {dialog?.kind === 'stop' && <StopDialog onClose={closeDialog} />}
+      {dialog === 'start' && <StartDialog onClose={closeDialog} />}
+      {dialog === 'stop' && <StopDialog onClose={closeDialog} />}
     </>
   );
 }

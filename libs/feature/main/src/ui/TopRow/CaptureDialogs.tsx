@@ -1,5 +1,6 @@
 import { canContinueSession, formatBinCount } from '@windlayer/domain';
 import {
+  selectBinCount,
   selectExportProgress,
   selectSession,
   useAppSelector,
@@ -9,16 +10,13 @@ import { AppButton, AppDialog, ExportButton } from '@windlayer/ui';
 import type { ReactElement } from 'react';
 import { useClockSeconds } from '../../feature/useClockSeconds';
 
-interface StartDialogProps {
-  binCount: number;
+interface CaptureDialogProps {
   onClose(): void;
 }
 
-export function StartDialog({
-  binCount,
-  onClose,
-}: StartDialogProps): ReactElement {
+export function StartDialog({ onClose }: CaptureDialogProps): ReactElement {
   const { capture, exporter } = useRuntime();
+  const binCount = useAppSelector(selectBinCount);
   const exportProgress = useAppSelector(selectExportProgress);
   const now = useClockSeconds((time) => time) * 1000;
   const canContinue = canContinueSession(useAppSelector(selectSession), now);
@@ -65,7 +63,7 @@ export function StartDialog({
   );
 }
 
-export function StopDialog({ onClose }: { onClose(): void }): ReactElement {
+export function StopDialog({ onClose }: CaptureDialogProps): ReactElement {
   const { capture } = useRuntime();
   return (
     <AppDialog
