@@ -1,8 +1,12 @@
-import { getDestination } from '@windlayer/domain';
 import type { Leg } from '@windlayer/stand-ins';
-import { selectSample } from '@windlayer/state';
 import { range } from 'd3-array';
-import { IN_FLIGHT, playFlight, playLegs, type Scenario } from './scenario';
+import {
+  IN_FLIGHT,
+  playFlight,
+  playLegs,
+  type Scenario,
+  setTarget,
+} from './scenario';
 
 /** One bin for every foot up to 20,000 ft, in a wind that veers and freshens with altitude. */
 function createFullClimb(): Leg[] {
@@ -58,10 +62,7 @@ export const GRAPH_SCENARIOS: Record<string, Scenario> = {
     settings: { lowerFt: 2300, upperFt: 3600 },
     afterLaunch: (context) => {
       playFlight(context, 50);
-      const { capture, store } = context.runtime;
-      capture.setTarget(
-        getDestination(selectSample(store.getState())!, 12, 3000),
-      );
+      setTarget(context, 12, 3000);
     },
     clicks: ['Graph', 'Layers'],
   },

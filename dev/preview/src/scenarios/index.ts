@@ -1,3 +1,4 @@
+import { FAILURE_SCENARIOS } from './failure-scenarios';
 import { GRAPH_SCENARIOS } from './graph-scenarios';
 import { MAIN_SCENARIOS } from './main-scenarios';
 import { MAP_SCENARIOS } from './map-scenarios';
@@ -9,4 +10,5 @@ export const SCENARIOS: Record<string, Scenario> = {
   ...GRAPH_SCENARIOS,
   ...MAP_SCENARIOS,
   ...SETTINGS_SCENARIOS,
+  ...FAILURE_SCENARIOS,
 };

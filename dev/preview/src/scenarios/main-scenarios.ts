@@ -1,32 +1,17 @@
-import { getDestination } from '@windlayer/domain';
 import type { LocationStatus } from '@windlayer/platform';
 import { FixScript, playFix } from '@windlayer/stand-ins';
 import {
+  extendFlight,
   IN_FLIGHT,
   playFlight,
   playLegs,
   type Scenario,
-  type ScenarioContext,
+  setTarget,
 } from './scenario';
 
 function createAccessScenario(status: LocationStatus): Scenario {
   return {
     beforeLaunch: ({ locationSource }) => locationSource.setAccess({ status }),
-  };
-}
-
-/** Minute 50 of the flight, followed by `action`. */
-function extendFlight(
-  action: (context: ScenarioContext) => void | Promise<void>,
-  clicks: string[] = [],
-): Scenario {
-  return {
-    ...IN_FLIGHT,
-    afterLaunch: (context) => {
-      playFlight(context, 50);
-      return action(context);
-    },
-    clicks,
   };
 }
 
@@ -66,11 +51,7 @@ export const MAIN_SCENARIOS: Record<string, Scenario> = {
     },
     clicks: ['Heading+'],
   },
-  'main-target': extendFlight(({ runtime }) => {
-    runtime.capture.setTarget(
-      getDestination(runtime.store.getState().live.sample!, 350, 3000),
-    );
-  }),
+  'main-target': extendFlight((context) => setTarget(context, 350, 3000)),
   'main-no-gps': extendFlight(({ services }) =>
     services.clock.advanceBy(20_000),
   ),
@@ -95,21 +76,4 @@ export const MAIN_SCENARIOS: Record<string, Scenario> = {
     ({ runtime }) => runtime.capture.stopCapture(),
     ['START'],
   ),
-  'dialog-database-unreadable': {
-    beforeLaunch: ({ sqlDriver }) =>
-      sqlDriver.importFile('flight.db', new Uint8Array(4096).fill(7)),
-  },
-  'toast-background-refused': {
-    beforeLaunch: ({ locationSource }) => {
-      locationSource.grantsBackgroundPermission = false;
-    },
-    clicks: ['BG-OFF'],
-  },
-  'toast-disk-full': extendFlight(({ services, player }) => {
-    services.sqlDriver.setDiskFull(true);
-    player.advanceBy(10_000);
-  }),
-  'launch-failed': {
-    beforeLaunch: ({ sqlDriver }) => sqlDriver.setDiskFull(true),
-  },
 };

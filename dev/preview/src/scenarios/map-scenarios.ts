@@ -1,32 +1,18 @@
-import { getDestination } from '@windlayer/domain';
-import { selectSample } from '@windlayer/state';
 import {
+  extendFlight,
   IN_FLIGHT,
   playFlight,
   playLegs,
   type Scenario,
-  type ScenarioContext,
+  setTarget,
 } from './scenario';
-
-function setTarget(
-  { runtime }: ScenarioContext,
-  bearingDeg: number,
-  distanceM: number,
-): void {
-  const balloon = selectSample(runtime.store.getState())!;
-  runtime.capture.setTarget(getDestination(balloon, bearingDeg, distanceM));
-}
 
 /** Minute 50 of the flight, with a target at `bearingDeg` and `distanceM` from the balloon. */
 function createTargetScenario(bearingDeg: number, distanceM: number): Scenario {
-  return {
-    ...IN_FLIGHT,
-    afterLaunch(context) {
-      playFlight(context, 50);
-      setTarget(context, bearingDeg, distanceM);
-    },
-    clicks: ['Map'],
-  };
+  return extendFlight(
+    (context) => setTarget(context, bearingDeg, distanceM),
+    ['Map'],
+  );
 }
 
 export const MAP_SCENARIOS: Record<string, Scenario> = {
@@ -68,6 +54,18 @@ export const MAP_SCENARIOS: Record<string, Scenario> = {
     },
     clicks: ['Map'],
   },
+  'map-exporting': extendFlight(
+    ({ services: { fileExporter } }) => {
+      // The second page of points is never written.
+      const appendFile = fileExporter.appendFile.bind(fileExporter);
+      let pageCount = 0;
+      fileExporter.appendFile = (fileName, text) =>
+        pageCount++ === 0
+          ? appendFile(fileName, text)
+          : new Promise(() => undefined);
+    },
+    ['Map', 'Export GPX'],
+  ),
   'map-summary': {
     afterLaunch(context) {
       playFlight(context, 65);

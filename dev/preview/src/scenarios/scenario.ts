@@ -1,6 +1,6 @@
-import type { Settings } from '@windlayer/domain';
+import { getDestination, type Settings } from '@windlayer/domain';
 import { FixScript, type Leg, playFix } from '@windlayer/stand-ins';
-import type { Runtime } from '@windlayer/state';
+import { type Runtime, selectSample } from '@windlayer/state';
 import type { FlightPlayer } from '../flight-player';
 import type { PreviewServices } from '../preview-services';
 
@@ -45,3 +45,27 @@ export const IN_FLIGHT: Scenario = {
   settings: { lowerFt: 1500, upperFt: 3600, centreFt: 3000 },
   afterLaunch: (context) => playFlight(context, 50),
 };
+
+/** Minute 50 of the flight, followed by `action`. */
+export function extendFlight(
+  action: (context: ScenarioContext) => void | Promise<void>,
+  clicks: string[] = [],
+): Scenario {
+  return {
+    ...IN_FLIGHT,
+    afterLaunch: (context) => {
+      playFlight(context, 50);
+      return action(context);
+    },
+    clicks,
+  };
+}
+
+export function setTarget(
+  { runtime }: ScenarioContext,
+  bearingDeg: number,
+  distanceM: number,
+): void {
+  const balloon = selectSample(runtime.store.getState())!;
+  runtime.capture.setTarget(getDestination(balloon, bearingDeg, distanceM));
+}
